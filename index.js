@@ -1,0 +1,7 @@
+// uuid needs crypto.getRandomValues, which React Native does not provide.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+
+AppRegistry.registerComponent(appName, () => App);

@@ -1,0 +1,2 @@
+require('react-native-reanimated').setUpTests();
+require('@shopify/flash-list/jestSetup');
