@@ -1,0 +1,64 @@
+import type { TextRange } from '../../types/removal';
+import type { RedirectRule } from '../rules/ruleSchemas';
+import { parseUrl, type ParsedUrl } from '../syntax/parseUrl';
+import { decodeTarget } from './decodeTarget';
+import { locateTargets } from './locateTargets';
+
+export interface Redirect {
+  rule: RedirectRule;
+  target: string;
+  parsedTarget: ParsedUrl;
+  /** Converts an index of `target`, or its length, to an index of the wrapper. */
+  getWrapperIndex(targetIndex: number): number;
+}
+
+function readRedirect(
+  url: string,
+  { fragment }: ParsedUrl,
+  rule: RedirectRule,
+  { start, end }: TextRange,
+): Redirect | null {
+  const decoded = decodeTarget(url.slice(start, end), rule);
+  if (decoded === null) {
+    return null;
+  }
+  // A fragment that directly follows the target belongs to it.
+  const inheritsFragment = url[end] === '#' && !decoded.text.includes('#');
+  const target = inheritsFragment ? decoded.text + fragment : decoded.text;
+  const parsedTarget = parseUrl(target);
+  return (
+    parsedTarget && {
+      rule,
+      target,
+      parsedTarget,
+      getWrapperIndex: targetIndex => {
+        const sourceIndex = decoded.sourceIndexes[targetIndex];
+        return sourceIndex === undefined
+          ? end + targetIndex - decoded.text.length
+          : start + sourceIndex;
+      },
+    }
+  );
+}
+
+/**
+ * Returns the redirect of the first rule that yields an http(s) target, `'unreadable'` when `url`
+ * is a wrapper around anything else, and null when `url` is not a wrapper.
+ */
+export function unwrapRedirect(
+  url: string,
+  parsedUrl: ParsedUrl,
+  rules: readonly RedirectRule[],
+): Redirect | 'unreadable' | null {
+  let isWrapper = false;
+  for (const rule of rules) {
+    for (const range of locateTargets(url, parsedUrl, rule)) {
+      const redirect = readRedirect(url, parsedUrl, rule, range);
+      if (redirect !== null) {
+        return redirect;
+      }
+      isWrapper = true;
+    }
+  }
+  return isWrapper ? 'unreadable' : null;
+}

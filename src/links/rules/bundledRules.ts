@@ -1,0 +1,12 @@
+import { createRuleSet } from './createRuleSet';
+import exceptions from './exceptions.json';
+import paramRules from './paramRules.json';
+import pathRules from './pathRules.json';
+import redirectRules from './redirectRules.json';
+
+export const bundledRules = createRuleSet({
+  paramRules,
+  exceptions,
+  redirectRules,
+  pathRules,
+});

@@ -1,0 +1,99 @@
+import {
+  createRuleIndex,
+  type RuleEntry,
+  type RuleIndex,
+} from './createRuleIndex';
+import { matchesHost, parseSite, type Site } from './matchHost';
+import {
+  exceptionSchema,
+  MIN_PREFIX_LENGTH,
+  paramRuleSchema,
+  pathRuleSchema,
+  redirectRuleSchema,
+  type Exception,
+  type ParamRule,
+  type PathRule,
+  type RedirectRule,
+} from './ruleSchemas';
+
+export interface RuleFiles {
+  paramRules: readonly unknown[];
+  exceptions: readonly unknown[];
+  redirectRules: readonly unknown[];
+  pathRules: readonly unknown[];
+}
+
+/** Every lookup returns only rules whose hosts match `site`. `key` is in lower case. */
+export interface RuleSet {
+  findParamRule(site: Site, key: string): ParamRule | undefined;
+  findKeyExceptions(site: Site, key: string): readonly Exception[];
+  /** The exceptions that list no keys. */
+  findSiteExceptions(site: Site): readonly Exception[];
+  findRedirectRules(site: Site): readonly RedirectRule[];
+  findPathRules(site: Site): readonly PathRule[];
+}
+
+function readStrings(field: unknown): string[] {
+  return Array.isArray(field) ? field.map(String) : [];
+}
+
+function getSiteNames(entry: RuleEntry): string[] {
+  return readStrings(entry.hosts).map(pattern => parseSite(pattern).name);
+}
+
+function findForSite<Rule extends { hosts: string[] | null }>(
+  index: RuleIndex<Rule>,
+  indexKey: string,
+  site: Site,
+): readonly Rule[] {
+  const rules = index(indexKey);
+  return rules.length === 0
+    ? rules
+    : rules.filter(rule => matchesHost(site, rule.hosts));
+}
+
+export function createRuleSet(files: RuleFiles): RuleSet {
+  const exactRules = createRuleIndex(files.paramRules, paramRuleSchema, entry =>
+    entry.match === 'exact' ? [String(entry.key).toLowerCase()] : [],
+  );
+  const prefixRules = createRuleIndex(
+    files.paramRules,
+    paramRuleSchema,
+    entry =>
+      entry.match === 'prefix'
+        ? [String(entry.key).slice(0, MIN_PREFIX_LENGTH).toLowerCase()]
+        : [],
+  );
+  const keyExceptions = createRuleIndex(
+    files.exceptions,
+    exceptionSchema,
+    entry => readStrings(entry.keys).map(key => key.toLowerCase()),
+  );
+  const siteExceptions = createRuleIndex(
+    files.exceptions,
+    exceptionSchema,
+    entry => (entry.keys === undefined ? getSiteNames(entry) : []),
+  );
+  const redirectRules = createRuleIndex(
+    files.redirectRules,
+    redirectRuleSchema,
+    getSiteNames,
+  );
+  const pathRules = createRuleIndex(
+    files.pathRules,
+    pathRuleSchema,
+    getSiteNames,
+  );
+
+  return {
+    findParamRule: (site, key) =>
+      exactRules(key).find(rule => matchesHost(site, rule.hosts)) ??
+      prefixRules(key.slice(0, MIN_PREFIX_LENGTH)).find(
+        rule => key.startsWith(rule.key) && matchesHost(site, rule.hosts),
+      ),
+    findKeyExceptions: (site, key) => findForSite(keyExceptions, key, site),
+    findSiteExceptions: site => findForSite(siteExceptions, site.name, site),
+    findRedirectRules: site => findForSite(redirectRules, site.name, site),
+    findPathRules: site => findForSite(pathRules, site.name, site),
+  };
+}
