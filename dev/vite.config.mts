@@ -1,0 +1,43 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { createWorkletsPlugin } from './createWorkletsPlugin.mts';
+
+// React Native libraries ship their browser implementations as `.web.*` files.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+const jsx = { runtime: 'automatic' } as const;
+const workletsPlugin = createWorkletsPlugin();
+
+export default defineConfig(({ mode }) => ({
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  plugins: [workletsPlugin],
+  define: {
+    __DEV__: JSON.stringify(mode !== 'production'),
+    global: 'globalThis',
+  },
+  oxc: { jsx },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [workletsPlugin],
+      resolve: { extensions },
+      transform: { jsx },
+    },
+  },
+  server: {
+    // With `--host 0.0.0.0`, the browser's name for this machine is unknown.
+    allowedHosts: true,
+    warmup: { clientFiles: ['./main.tsx'] },
+  },
+}));
