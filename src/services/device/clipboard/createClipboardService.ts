@@ -1,0 +1,28 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import { logError } from '../../../utils/logError';
+import type { ClipboardService } from '../../ClipboardService';
+import { createAndroidClipboardReader } from './createAndroidClipboardReader';
+import { readIosClipboard } from './readIosClipboard';
+
+export function createClipboardService(): ClipboardService {
+  const isIos = Platform.OS === 'ios';
+  const readClipboard = isIos
+    ? readIosClipboard
+    : createAndroidClipboardReader();
+
+  return {
+    hasPastePrompt: isIos,
+
+    async readText() {
+      try {
+        return await readClipboard();
+      } catch (error) {
+        logError('Clipboard read', error);
+        return null;
+      }
+    },
+
+    writeText: text => Clipboard.setString(text),
+  };
+}
