@@ -1,0 +1,131 @@
+import { hasLuhnCheckDigit } from '../evidence/checkDigits';
+import { hasTopic } from '../evidence/hasTopic';
+import { hasQuantityContext } from '../evidence/quantities';
+import {
+  CARRIER_NAMES,
+  CHECKED_FORMATS,
+  DISTINCTIVE_FORMATS,
+} from '../tables/carriers';
+import type { TrackingFormat } from '../tables/carriers';
+import { findSpans, getLinePrefix, isAloneOnLine } from '../text/spans';
+import { createAlternation, removeWhitespace } from '../text/words';
+import type { Candidate, Screen, TextSpan } from '../types';
+
+const NUMBER = new RegExp(
+  `\\b(?:${[
+    '1[Zz](?: ?[A-Za-z\\d]){16}',
+    '[A-Z]{2} ?\\d(?: ?\\d){8} ?[A-Z]{2}',
+    '\\d{4}(?: \\d{4}){2,7}(?: \\d{1,3})?(?! \\d)',
+    '(?=[A-Z]{0,7}\\d)[A-Z\\d]{10,34}',
+  ].join('|')})\\b(?![-.,/:]\\d)`,
+  'g',
+);
+const NUMBER_CONTINUATION_BEFORE =
+  /(?:\+|\d[-.,/]|\b\d{3,4} |\b[A-Z]{2}\d\d (?:[A-Z]{4} )?)$/;
+const BASELINE_SHAPE = /^(?:\d{12}|\d{15}|\d{20}|\d{22})$/;
+const CLOCK_TIMES = /^(?:(?:[01]\d|2[0-3])[0-5]\d ?){3,}$/;
+const CARRIER_NAME = new RegExp(
+  `\\b${createAlternation(CARRIER_NAMES)}\\b(?<!\\w-ups)`,
+  'i',
+);
+const CARRIER_BEFORE = new RegExp(
+  `${CARRIER_NAME.source}(?: [a-z]+)?[ :#(-]+$`,
+  'i',
+);
+const PAYMENT_CARD_LENGTH = 15;
+
+function findFormat(
+  formats: TrackingFormat[],
+  trackingNumber: string,
+): TrackingFormat | undefined {
+  return formats.find(
+    format =>
+      format.pattern.test(trackingNumber) &&
+      (format.hasCheckDigit?.(trackingNumber) ?? true),
+  );
+}
+
+function findNamedCarrier(text: string): string | undefined {
+  const writtenName = CARRIER_NAME.exec(text)?.[0].toLowerCase();
+  return CARRIER_NAMES.find(name => name.toLowerCase() === writtenName);
+}
+
+function isUnlabeledTrackingNumber(
+  screen: Screen,
+  span: TextSpan,
+  namedCarrier?: string,
+): boolean {
+  const { text } = screen;
+  const value = removeWhitespace(span.text);
+  const linePrefix = getLinePrefix(text, span);
+  if (
+    NUMBER_CONTINUATION_BEFORE.test(linePrefix) ||
+    hasQuantityContext(text, span)
+  ) {
+    return false;
+  }
+  if (
+    namedCarrier &&
+    /\d{6}/.test(value) &&
+    (CARRIER_BEFORE.test(linePrefix) ||
+      (value.length > 11 && isAloneOnLine(text, span)))
+  ) {
+    return true;
+  }
+  if (!BASELINE_SHAPE.test(value)) {
+    return false;
+  }
+  if (namedCarrier || hasTopic(screen, 'shipping')) {
+    return true;
+  }
+  const isCardOrImei =
+    value.length === PAYMENT_CARD_LENGTH &&
+    /^(?:3[457]|86)/.test(value) &&
+    hasLuhnCheckDigit(value);
+  const isTimetable = span.text.includes(' ') && CLOCK_TIMES.test(span.text);
+  return (
+    !isCardOrImei &&
+    !isTimetable &&
+    !/0{6}$/.test(value) &&
+    !hasTopic(screen, 'commerce') &&
+    !hasTopic(screen, 'technical')
+  );
+}
+
+export function detectTrackingNumbers(screen: Screen): Candidate[] {
+  const spans = findSpans(screen.text, NUMBER);
+  const labeledSpans = [...screen.labeledTokens.values()].filter(
+    token => token.label.role === 'tracking',
+  );
+  if (spans.length === 0 && labeledSpans.length === 0) {
+    return [];
+  }
+  const namedCarrier = findNamedCarrier(screen.text);
+
+  function isTrackingNumber(span: TextSpan): boolean {
+    if (findFormat(DISTINCTIVE_FORMATS, removeWhitespace(span.text))) {
+      return true;
+    }
+    const label = screen.labeledTokens.get(span.startIndex)?.label;
+    return label
+      ? label.role === 'tracking'
+      : isUnlabeledTrackingNumber(screen, span, namedCarrier);
+  }
+
+  return [...spans.filter(isTrackingNumber), ...labeledSpans].map(
+    ({ text, startIndex, endIndex }) => {
+      const normalized = removeWhitespace(text).toUpperCase();
+      const carrier =
+        findFormat(DISTINCTIVE_FORMATS, normalized)?.carrier ??
+        namedCarrier ??
+        findFormat(CHECKED_FORMATS, normalized)?.carrier;
+      return {
+        kind: 'tracking',
+        startIndex,
+        endIndex,
+        normalized,
+        label: carrier ?? null,
+      };
+    },
+  );
+}

@@ -1,0 +1,59 @@
+import { cleanUrl } from '../../links/cleanUrl';
+import {
+  SECOND_LEVEL_LABELS,
+  UNAMBIGUOUS_DOMAINS,
+} from '../tables/topLevelDomains';
+import { getTextBefore, matchAt } from '../text/spans';
+import type { Candidate } from '../types';
+import type { Link } from './findLinks';
+
+const SOURCE_CODE_AFTER = /\(| ?=|@/y;
+const INVITATION_BEFORE = /\b(?:visit|go to|website:?|web:) $/i;
+/** A missing space after a full stop (`done.Me too`), or a product name (`ASP.NET`). */
+const NOT_A_HOST = /[a-z]\.[A-Z][a-z]+$|^[A-Z]{1,3}\.NET$|^\d+\.[a-z]{2}$/;
+
+function isBareDomainLink(text: string, link: Link): boolean {
+  const [host = '', path] = link.text.split('/');
+  const [topLevelLabel = '', secondLevelLabel = ''] = host
+    .toLowerCase()
+    .split('.')
+    .reverse();
+  if (/^www\./i.test(host)) {
+    return true;
+  }
+  if (
+    NOT_A_HOST.test(host) ||
+    matchAt(text, link.endIndex, SOURCE_CODE_AFTER) !== ''
+  ) {
+    return false;
+  }
+  return (
+    Boolean(path) ||
+    UNAMBIGUOUS_DOMAINS.has(topLevelLabel) ||
+    SECOND_LEVEL_LABELS.has(secondLevelLabel) ||
+    INVITATION_BEFORE.test(getTextBefore(text, link.startIndex))
+  );
+}
+
+function addScheme(link: Link): string {
+  if (link.schema !== '') {
+    return link.schema + link.text.slice(link.schema.length);
+  }
+  return `https://${link.text.replace(/^[^/?#]+/, host => host.toLowerCase())}`;
+}
+
+export function detectUrls(text: string, links: Link[]): Candidate[] {
+  return links
+    .filter(
+      link =>
+        link.schema.startsWith('http') ||
+        (link.schema === '' && isBareDomainLink(text, link)),
+    )
+    .map(link => ({
+      kind: 'url',
+      startIndex: link.startIndex,
+      endIndex: link.endIndex,
+      normalized: cleanUrl(addScheme(link)).cleaned,
+      label: null,
+    }));
+}

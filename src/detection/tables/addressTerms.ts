@@ -1,0 +1,48 @@
+import { parseList, parseSet } from '../text/words';
+
+/** Street types that end a street name and are rarely anything else. */
+export const STREET_TYPES = parseSet(`
+  street, st, avenue, ave, av, road, rd, boulevard, blvd, lane, ln, drive, dr, court, ct, place,
+  pl, square, sq, terrace, ter, terr, tce, crescent, cres, parade, pde, highway, hwy, parkway,
+  pkwy, circle, cir, way, close, grove, gardens, gdns, mews, row, plaza, trail, trl, broadway,
+  esplanade, circuit, cct, quay, wharf, embankment, turnpike, tpke, pike, freeway, fwy,
+  expressway, expy, alley, promenade, causeway, crossing, strand`);
+
+/** Street types that are also common nouns, and count only with a town or postcode. */
+export const AMBIGUOUS_STREET_TYPES = parseSet(`
+  hill, park, walk, green, loop, run, path, pass, point, ridge, view, rise, gate, yard, market,
+  mall, center, centre, circus, cove, bend, heights, commons, landing, vale, end, bridge`);
+
+/** Street types that precede the name: `12 rue de Rivoli`, `Calle del Olmo 21`. */
+export const LEADING_STREET_TYPES = parseSet(`
+  rue, boul, boulevard, bd, avenue, av, chemin, place, quai, allée, calle, avenida, paseo,
+  carrer, camino, via, viale, piazza, corso, rua, highway, hwy, route`);
+
+/** Endings of street names that are one word: `Hauptstraße 5`. */
+export const STREET_ENDINGS = parseList(
+  'straße, strasse, str, weg, platz, allee, gasse, damm, straat, gracht, laan, plein, gatan, vej',
+);
+
+export const NAME_PARTICLES = parseList(
+  'de, del, della, di, du, des, da, do, la, le, los, of, the, upon, on',
+);
+
+export const UNIT_WORDS = parseList(`
+  apartment, apt, suite, ste, unit, flat, floor, fl, level, shop, building, bldg, room, rm, lot`);
+
+export const BUILDING_WORDS = parseList(
+  'house, cottage, farm, lodge, barn, court, building, tower, mansions',
+);
+
+export const US_STATE_CODES = parseList(`
+  AL, AK, AZ, AR, CA, CO, CT, DE, DC, FL, GA, HI, ID, IL, IN, IA, KS, KY, LA, ME, MD, MA, MI,
+  MN, MS, MO, MT, NE, NV, NH, NJ, NM, NY, NC, ND, OH, OK, OR, PA, PR, RI, SC, SD, TN, TX, UT,
+  VT, VA, WA, WV, WI, WY`);
+
+export const CANADIAN_PROVINCE_CODES = parseList(
+  'AB, BC, MB, NB, NL, NS, NT, NU, ON, PE, QC, SK, YT',
+);
+
+export const AUSTRALIAN_STATES = parseList(
+  'NSW, VIC, QLD, SA, WA, TAS, NT, ACT, Vic, Qld, Tas, Victoria, Queensland, Tasmania, Wales, Australia',
+);

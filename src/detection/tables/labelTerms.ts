@@ -1,0 +1,75 @@
+import { parseList } from '../text/words';
+import type { LabelRole } from '../types';
+
+// Terms are in lower case, with spaces for hyphens. The longest term at an index is taken.
+
+/** Words that complete a label and keep its role: `Order number`, `Member ID`. */
+export const SUFFIX_TERMS = parseList(`
+  number, numbers, no, nr, num, nbr, id, #, nummer, numéro, número, numero`);
+
+/** Terms of scripts that have no spaces between words. All have the role `secret`. */
+export const UNSPACED_TERMS = parseList(`
+  验证码, 驗證碼, 校验码, 动态码, 取件码, 認証コード, 確認コード, 認証番号, 確認番号,
+  ワンタイムパスワード, 인증번호, 인증 번호, 인증코드, رمز, कोड, ओटीपी, รหัส`);
+
+const NON_CODE_QUALIFIERS = parseList(`
+  error, status, exit, fault, response, zip, postal, post, area, country, dialing, dialling,
+  dress, qr, bar, source, sort, swift, bic, ifsc, bank, branch, tax, product, item, color,
+  colour, hex, course, module, airport, currency, hs, hsn, version, plus, morse, penal,
+  billing, diagnosis, fare, model, style, vs, studio, of, biller, routing, time`);
+
+export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
+  secret: parseList(`
+    code, codes, gate code, room code, passcode, pass code, pin, otp, tan, mtan, token, one time password,
+    one time pin, one time code, one time passcode, temporary password, meeting password,
+    verification number, security number, key safe, keysafe, lockbox, lock box, keypad,
+    combination, license key, licence key, product key, activation key, recovery key,
+    setup key, código, codigo, codice, kod, kode, kodu, kodunuz, koodi, код, пароль, clave,
+    bestätigungscode, sicherheitscode, verifizierungscode, anmeldecode, einmalcode,
+    aktivierungscode, einmalpasswort, gutscheincode, rabattcode, abholcode, verificatiecode,
+    beveiligingscode, inlogcode, bevestigingscode, verifieringskod, engångskod, mã`),
+  reference: parseList(`
+    ref, reference, confirmation, conf, locator, record locator, pnr, rma, utr, rrn,
+    gift card number, e ticket, eticket, meeting id, webinar id, conference id,
+    référence, referencia, referência, localizador, riferimento, referenz, buchungsnummer,
+    buchungscode, bestellnummer, auftragsnummer, rechnungsnummer, reservierungsnummer,
+    vorgangsnummer, bestelnummer, ordernummer, boekingsnummer, reserveringsnummer`),
+  subject: parseList(`
+    order, booking, reservation, res, itinerary, trip, ticket, invoice, receipt, transaction,
+    txn, payment, transfer, claim, case, policy, application, request, incident, cancellation,
+    return, refund, credit, voucher, coupon, promo, discount, gift card, gift certificate,
+    registration, appointment, quote, repair, job, service request, work order, complaint,
+    enquiry, inquiry, pickup, pick up, collection, prescription, rx, permit, citation, rental,
+    authorization, authorisation, approval, submission, enrollment, purchase, donation, file,
+    verification, security, access, sign in, log in, login, authentication, activation,
+    recovery, backup, reset, door, entry, locker, referral, invite, redemption,
+    group, building, commande, réservation, dossier, pedido, reserva, ordine, prenotazione,
+    bestellung, buchung`),
+  tracking: parseList(`
+    tracking, tracking code, tracking ref, tracking reference, track, parcel, package,
+    shipment, consignment, waybill, air waybill, airway bill, awb, article number, article id,
+    parcel code, parcel reference, sendungsnummer, paketnummer, suivi, colis, seguimiento,
+    rastreo, rastreio, spedizione`),
+  phone: parseList(`
+    phone, telephone, tel, ph, mobile, mob, cell, call, calling, dial, ring, text, txt, sms,
+    whatsapp, fax, hotline, helpline, freephone, toll free, landline, contact, reach,
+    reception, front desk, my number, new number, his number, her number, our number,
+    customer service, customer care, support, telefon, teléfono, telefono, telefone,
+    téléphone, tél, handy, móvil, llame, llama, appelez`),
+  other: [
+    ...NON_CODE_QUALIFIERS.map(qualifier => `${qualifier} code`),
+    ...parseList(`
+      code postal, código postal, account, acct, a/c, card, member, membership, loyalty,
+      rewards, mileage, frequent flyer, skymiles, mileageplus, aadvantage, customer, employee,
+      student, patient, passport, license, licence, company, charity, routing, iban, bsb, abn,
+      acn, ein, ssn, tin, vat, gst, gstin, tax, nhs, npi, mrn, medicare, omb, mls, isbn, issn,
+      doi, upc, ean, gtin, asin, sku, barcode, item, part, model, serial, s/n, sn, imei, iccid,
+      eid, meid, mac, ip, vin, plate, reg, rego, version, build, firmware, commit, error, pid,
+      uid, user, device, session, process, port, timestamp, flight, train, bus, route, seat,
+      gate, room, terminal, platform, store, merchant, register, auth, auth code, approval code,
+      aid, mid, tid, tc, lot, batch, meter, reading, odometer, postcode, zip, date, total,
+      subtotal, amount, balance, price, cost, salary, volume, score, points, steps, views,
+      followers, population, rank, size, qty, quantity, range, ending, ending in, ending with,
+      ends in, last 4, last four, wps pin, ssid, network, username, bag tag, patent`),
+  ],
+};

@@ -1,0 +1,29 @@
+import type { Token } from '../types';
+import { findSpans } from './spans';
+import { LETTERS } from './words';
+
+const GROUP_END = `(?![${LETTERS}\\d%]|[-/.,:]\\d)`;
+const DIGIT_GROUPS = [
+  '\\d(?: \\d){3,7}',
+  '\\d\\d(?: \\d\\d){2,4}',
+  '\\d{3,5}(?: \\d{3,5}){1,7}',
+].join('|');
+const MIXED_GROUPS = [
+  '(?=[A-Z ]{0,13}\\d)[A-Z\\d]{4}(?: [A-Z\\d]{4}){2,5}',
+  '(?=[A-Z]{0,3}\\d)[A-Z\\d]{4} (?=[A-Z]{0,3}\\d)[A-Z\\d]{4}',
+  '(?=[A-Z]{0,2}\\d)[A-Z\\d]{3} (?=[A-Z]{0,2}\\d)[A-Z\\d]{3}',
+].join('|');
+const HAS_DIGIT_OR_CAPITALS = '(?=[A-Za-z_-]{0,24}\\d|[A-Z][A-Z-]{3})';
+const PART = `[${LETTERS}\\d]+`;
+// A hyphen before a lower-case word is punctuation, as in `482913-do not share`.
+const JOINER = `(?:[-/_](?![a-z]+\\b(?!-))|[.,:](?=\\d)(?<=\\d.))`;
+
+const TOKEN = new RegExp(
+  `\\b${HAS_DIGIT_OR_CAPITALS}(?:(?:${DIGIT_GROUPS}|${MIXED_GROUPS})${GROUP_END}|${PART}(?:${JOINER}${PART}){0,12})`,
+  'g',
+);
+
+/** Finds the words that have a digit or are in capitals, with their groups (`508 113`). */
+export function findTokens(text: string): Token[] {
+  return findSpans(text, TOKEN);
+}
