@@ -26,7 +26,7 @@ export const Panel = () => {
         <AppIcon />
         <div>
           <h1>Winnow</h1>
-          <p>The real app. These controls play the phone.</p>
+          <p>Controls for the simulated phone</p>
         </div>
         <button
           className="panel-closer"
