@@ -1,0 +1,66 @@
+import {
+  purgeMarkedRecord,
+  writeDeletionMark,
+} from '../../repositories/historyRepository';
+import { countPinnedItems } from '../../repositories/itemRepository';
+import type { RecordKey } from '../../types/history';
+import { toTimestamp } from '../../utils/toTimestamp';
+import type { Dependencies } from '../createDependencies';
+import { recognizePendingCaptures } from '../screenshots/recognizePendingCaptures';
+import { writeHistory } from '../writeHistory';
+
+export interface Deletion {
+  /** The number of records that Undo now restores, this one included. */
+  pendingCount: number;
+  /** The number of pinned items that go with a deleted capture. */
+  pinnedItemCount: number;
+}
+
+/** Hides a record until `undoDeletions`, `purgeDeletions` or the next launch. */
+export async function deleteRecord(
+  dependencies: Dependencies,
+  { type, id }: RecordKey,
+): Promise<Deletion> {
+  const { clock, historyStore } = dependencies;
+  const deletedAt = toTimestamp(clock.getTimeMs());
+  const pinnedItemCount = await writeHistory(
+    dependencies,
+    async transaction => {
+      await writeDeletionMark(transaction, { type, id }, deletedAt);
+      return type === 'capture' ? countPinnedItems(transaction, id) : 0;
+    },
+  );
+
+  const pendingDeletions = [
+    ...historyStore.getState().pendingDeletions.filter(key => key.id !== id),
+    { type, id },
+  ];
+  historyStore.setState({ pendingDeletions });
+  return { pendingCount: pendingDeletions.length, pinnedItemCount };
+}
+
+function takePendingDeletions({ historyStore }: Dependencies): RecordKey[] {
+  const { pendingDeletions } = historyStore.getState();
+  historyStore.setState({ pendingDeletions: [] });
+  return pendingDeletions;
+}
+
+export async function undoDeletions(dependencies: Dependencies): Promise<void> {
+  const records = takePendingDeletions(dependencies);
+  await writeHistory(dependencies, async transaction => {
+    for (const record of records) {
+      await writeDeletionMark(transaction, record, null);
+    }
+  });
+  // Recognition skips a pending capture while it is marked.
+  recognizePendingCaptures(dependencies);
+}
+
+export function purgeDeletions(dependencies: Dependencies): Promise<void> {
+  const records = takePendingDeletions(dependencies);
+  return dependencies.database.runTransaction(async transaction => {
+    for (const record of records) {
+      await purgeMarkedRecord(transaction, record);
+    }
+  });
+}

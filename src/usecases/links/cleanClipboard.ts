@@ -1,0 +1,87 @@
+import { sha256 } from 'js-sha256';
+import { cleanUrl } from '../../links/cleanUrl';
+import { extractCopiedLink } from '../../links/extractLink';
+import {
+  readClipboardHash,
+  writeClipboardHash,
+} from '../../repositories/appStateRepository';
+import { upsertLink } from '../../repositories/linkRepository';
+import { logError } from '../../utils/logError';
+import { toTimestamp } from '../../utils/toTimestamp';
+import type { Dependencies } from '../createDependencies';
+import { watchBackground, type BackgroundWatch } from '../watchBackground';
+import { writeHistory } from '../writeHistory';
+import type { LinkOutcome } from './LinkOutcome';
+
+/** Once other content has been read, the link that the app left counts as new again. */
+async function clearClipboardHash({ database }: Dependencies): Promise<void> {
+  if ((await readClipboardHash(database)) !== null) {
+    await writeClipboardHash(database, null);
+  }
+}
+
+async function cleanCopiedLink(
+  dependencies: Dependencies,
+  original: string,
+  watch: BackgroundWatch,
+): Promise<LinkOutcome | null> {
+  const { clipboard, clock, database } = dependencies;
+  if (sha256(original) === (await readClipboardHash(database))) {
+    return null;
+  }
+
+  const { cleaned, removals, removedParams } = cleanUrl(original);
+  if (removals.length === 0) {
+    await clearClipboardHash(dependencies);
+    return null;
+  }
+
+  // The record commits first, so the original is never lost.
+  await writeHistory(dependencies, async transaction => {
+    await upsertLink(transaction, {
+      original,
+      cleaned,
+      removals,
+      source: 'clipboard',
+      createdAt: toTimestamp(clock.getTimeMs()),
+    });
+    await writeClipboardHash(transaction, sha256(cleaned));
+  });
+
+  // The user may have copied something else since the read.
+  if (watch.hasEnteredBackground) {
+    return null;
+  }
+  clipboard.writeText(cleaned);
+  return { type: 'clipboardCleaned', original, removedParams };
+}
+
+/** Replaces a copied link with its clean form. Resolves to null when there is nothing to report. */
+export async function cleanClipboard(
+  dependencies: Dependencies,
+): Promise<LinkOutcome | null> {
+  const { clipboard, lifecycle, settingsStore } = dependencies;
+  if (!settingsStore.getState().autoClean) {
+    return null;
+  }
+
+  const watch = watchBackground(lifecycle);
+  try {
+    const text = await clipboard.readText().catch(error => {
+      logError('clipboard.readText', error);
+      return null;
+    });
+    if (text === null) {
+      return null;
+    }
+
+    const link = extractCopiedLink(text);
+    if (link.status === 'found') {
+      return await cleanCopiedLink(dependencies, link.url, watch);
+    }
+    await clearClipboardHash(dependencies);
+    return link.status === 'tooLong' ? { type: 'tooLong' } : null;
+  } finally {
+    watch.stop();
+  }
+}

@@ -1,0 +1,12 @@
+import { sha256 } from 'js-sha256';
+import { writeClipboardHash } from '../../repositories/appStateRepository';
+import type { Dependencies } from '../createDependencies';
+
+/** Copies a link with its trackers. The stored hash stops the next open from cleaning it again. */
+export async function copyOriginalLink(
+  { clipboard, database }: Dependencies,
+  original: string,
+): Promise<void> {
+  clipboard.writeText(original);
+  await writeClipboardHash(database, sha256(original));
+}

@@ -1,0 +1,57 @@
+import {
+  insertPendingCapture,
+  writeImportCursor,
+} from '../../repositories/importRepository';
+import { requeueFailedCaptures } from '../../repositories/recognitionRepository';
+import { toTimestamp } from '../../utils/toTimestamp';
+import type { Dependencies } from '../createDependencies';
+import { writeHistory } from '../writeHistory';
+import { canReadPhotos, refreshPhotoAccess } from './refreshPhotoAccess';
+import {
+  IMPORT_BATCH_SIZE,
+  scanAllScreenshots,
+  scanSelectedScreenshots,
+} from './scanScreenshots';
+
+/** `user` imports even with auto-import off, and scans back to the first import. */
+export type ImportTrigger = 'foreground' | 'user';
+
+/** Stores the next batch of screenshots as pending captures. A failure leaves the cursor unchanged. */
+export async function importScreenshots(
+  dependencies: Dependencies,
+  trigger: ImportTrigger,
+): Promise<void> {
+  const { clock, importStore, settingsStore } = dependencies;
+  const access = await refreshPhotoAccess(dependencies);
+  if (!canReadPhotos(access)) {
+    importStore.setState({ hasBacklog: false });
+    return;
+  }
+  if (trigger === 'foreground') {
+    await writeHistory(dependencies, requeueFailedCaptures);
+    if (!settingsStore.getState().autoImport) {
+      return;
+    }
+  }
+
+  const { newAssets, nextCursor } =
+    access === 'full'
+      ? await scanAllScreenshots(dependencies, trigger === 'user')
+      : await scanSelectedScreenshots(dependencies);
+
+  // Android lists nothing, without an error, once access is revoked.
+  if ((await refreshPhotoAccess(dependencies)) !== access) {
+    return;
+  }
+
+  const importedAt = toTimestamp(clock.getTimeMs());
+  await writeHistory(dependencies, async transaction => {
+    for (const asset of newAssets.slice(0, IMPORT_BATCH_SIZE)) {
+      await insertPendingCapture(transaction, asset, importedAt);
+    }
+    if (nextCursor) {
+      await writeImportCursor(transaction, nextCursor);
+    }
+  });
+  importStore.setState({ hasBacklog: newAssets.length > IMPORT_BATCH_SIZE });
+}
