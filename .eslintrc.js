@@ -57,6 +57,10 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['build/', 'coverage/', 'vendor/', 'ios/Pods/'],
+  rules: {
+    // Render props such as `screenLayout` are called as functions, not mounted.
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+  },
   overrides: [
     {
       files: ['*.mjs', '*.mts'],

@@ -1,0 +1,30 @@
+import { Pressable } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import type { LiftedEntry } from '../../types/history';
+import { Thumbnail } from '../captures/Thumbnail';
+import { Badge } from '../ui/Badge';
+
+interface EntrySourceProps {
+  entry: LiftedEntry;
+  onPress: () => void;
+}
+
+/**
+ * The badge of a link or the thumbnail of an item. It is a shortcut to the
+ * row's kind button, which is the full-size target that screen readers use.
+ */
+export const EntrySource = ({ entry, onPress }: EntrySourceProps) => (
+  <Pressable
+    testID="entry-source"
+    accessible={false}
+    tabIndex={-1}
+    hitSlop={spacing.sm}
+    onPress={onPress}
+  >
+    {entry.type === 'link' ? (
+      <Badge label={`${entry.removalCount} removed ›`} color="success" />
+    ) : (
+      <Thumbnail assetId={entry.assetId} size="small" />
+    )}
+  </Pressable>
+);

@@ -1,0 +1,30 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
+
+export interface TouchTargetProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role, the minimum size and a pressed state. */
+export const TouchTarget = ({ style, ...pressableProps }: TouchTargetProps) => (
+  <Pressable
+    role="button"
+    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+  pressed: { opacity: 0.55 },
+});

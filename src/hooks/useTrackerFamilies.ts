@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import {
+  listTrackerFamilies,
+  type TrackerFamily,
+} from '../links/listTrackerFamilies';
+import { foldSearchText } from '../utils/searchText';
+
+/** `utm_source` matches the prefix key `utm_*`, as the cleaner would match it. */
+function matchesTerm(family: TrackerFamily, term: string): boolean {
+  const { name, keys, hosts } = family;
+  return (
+    foldSearchText([name, ...keys, ...hosts].join('\n')).includes(term) ||
+    keys.some(
+      key =>
+        key.endsWith('*') && term.startsWith(foldSearchText(key.slice(0, -1))),
+    )
+  );
+}
+
+/** The families that match every term, with those that apply on every site first. */
+export function useTrackerFamilies(searchTerms: string[]): TrackerFamily[] {
+  const families = useMemo(listTrackerFamilies, []);
+  return useMemo(
+    () =>
+      families
+        .filter(family => searchTerms.every(term => matchesTerm(family, term)))
+        .sort((left, right) => Number(right.isGlobal) - Number(left.isGlobal)),
+    [families, searchTerms],
+  );
+}
