@@ -37,7 +37,7 @@ function cleanParsedUrl(
     return null;
   }
   const { target, parsedTarget } = redirect;
-  const result = cleanParsedUrl(target, parsedTarget, remainingDepth - 1);
+  const result = cleanParsedUrl(target.text, parsedTarget, remainingDepth - 1);
   return (
     result && {
       cleaned: result.cleaned,

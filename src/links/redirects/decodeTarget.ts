@@ -1,30 +1,33 @@
 import type { RedirectRule } from '../rules/ruleSchemas';
 import { decodeBase64Url } from '../syntax/decodeBase64Url';
-import { decodePercent, type DecodedText } from '../syntax/decodePercent';
+import type { DecodedText } from '../syntax/decodedText';
+import { decodePercent } from '../syntax/decodePercent';
 
 const BING_PREFIX = 'a1';
 const SCHEMELESS_URL_PATTERN = /^[a-z0-9-]+\.[a-z0-9.-]*[a-z](?:[/?#]|$)/i;
 
-function decodeVerbatim(source: string): DecodedText {
-  const sourceIndexes = Array.from(
-    { length: source.length + 1 },
-    (_, index) => index,
-  );
-  return { text: source, sourceIndexes };
+/** Accounts for `textPrefix` added before the text and `sourcePrefix` skipped in the source. */
+function addPrefixes(
+  { text, anchors }: DecodedText,
+  textPrefix: string,
+  sourcePrefix: string,
+): DecodedText {
+  return {
+    text: textPrefix + text,
+    anchors: [{ textIndex: 0, sourceIndex: 0 }]
+      .concat(anchors)
+      .map(({ textIndex, sourceIndex }) => ({
+        textIndex: textIndex + textPrefix.length,
+        sourceIndex: sourceIndex + sourcePrefix.length,
+      })),
+  };
 }
 
 function decodeBing(source: string): DecodedText | null {
   const decoded = source.startsWith(BING_PREFIX)
     ? decodeBase64Url(source.slice(BING_PREFIX.length))
     : null;
-  return (
-    decoded && {
-      text: decoded.text,
-      sourceIndexes: decoded.sourceIndexes.map(
-        index => index + BING_PREFIX.length,
-      ),
-    }
-  );
+  return decoded && addPrefixes(decoded, '', BING_PREFIX);
 }
 
 const DECODERS: Record<
@@ -32,7 +35,7 @@ const DECODERS: Record<
   (source: string) => DecodedText | null
 > = {
   percent: decodePercent,
-  none: decodeVerbatim,
+  none: source => ({ text: source, anchors: [] }),
   base64url: decodeBase64Url,
   bing: decodeBing,
   proofpoint: source =>
@@ -42,19 +45,10 @@ const DECODERS: Record<
 /** Decodes `source` once and adds the rule's default scheme when it starts with a host name. */
 export function decodeTarget(
   source: string,
-  rule: RedirectRule,
+  { encoding, defaultScheme }: RedirectRule,
 ): DecodedText | null {
-  const decoded = DECODERS[rule.encoding](source);
-  if (
-    decoded === null ||
-    rule.defaultScheme === undefined ||
-    !SCHEMELESS_URL_PATTERN.test(decoded.text)
-  ) {
-    return decoded;
-  }
-  const scheme = `${rule.defaultScheme}://`;
-  return {
-    text: scheme + decoded.text,
-    sourceIndexes: Array.from(scheme, () => 0).concat(decoded.sourceIndexes),
-  };
+  const decoded = DECODERS[encoding](source);
+  return decoded && defaultScheme && SCHEMELESS_URL_PATTERN.test(decoded.text)
+    ? addPrefixes(decoded, `${defaultScheme}://`, '')
+    : decoded;
 }

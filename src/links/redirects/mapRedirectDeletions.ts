@@ -1,29 +1,36 @@
 import type { Deletion } from '../deletions';
+import { getSourceIndex } from '../syntax/decodedText';
 import type { Redirect } from './unwrapRedirect';
+
+function getWrapperIndex(redirect: Redirect, targetIndex: number): number {
+  return redirect.targetStart + getSourceIndex(redirect.target, targetIndex);
+}
+
+function createWrapperDeletion(
+  { rule: { kind, family } }: Redirect,
+  start: number,
+  end: number,
+): Deletion {
+  return { kind, name: `${family} redirect`, family, start, end };
+}
 
 /** Returns the deletions of the wrapper itself and of its target, as ranges of the wrapper. */
 export function mapRedirectDeletions(
   wrapper: string,
-  { rule, target, getWrapperIndex }: Redirect,
+  redirect: Redirect,
   targetDeletions: readonly Deletion[],
 ): Deletion[] {
-  const createWrapperDeletion = (start: number, end: number): Deletion => ({
-    kind: rule.kind,
-    name: `${rule.family} redirect`,
-    family: rule.family,
-    start,
-    end,
-  });
-  return [createWrapperDeletion(0, getWrapperIndex(0))]
+  const targetEnd = getWrapperIndex(redirect, redirect.target.text.length);
+  return [createWrapperDeletion(redirect, 0, getWrapperIndex(redirect, 0))]
     .concat(
       targetDeletions.map(({ kind, name, family, start, end }) => ({
         kind,
         name,
         family,
-        start: getWrapperIndex(start),
-        end: getWrapperIndex(end),
+        start: getWrapperIndex(redirect, start),
+        end: getWrapperIndex(redirect, end),
       })),
-      createWrapperDeletion(getWrapperIndex(target.length), wrapper.length),
+      createWrapperDeletion(redirect, targetEnd, wrapper.length),
     )
     .filter(({ start, end }) => start < end);
 }

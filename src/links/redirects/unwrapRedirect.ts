@@ -1,15 +1,16 @@
 import type { TextRange } from '../../types/removal';
 import type { RedirectRule } from '../rules/ruleSchemas';
+import type { DecodedText } from '../syntax/decodedText';
 import { parseUrl, type ParsedUrl } from '../syntax/parseUrl';
 import { decodeTarget } from './decodeTarget';
 import { locateTargets } from './locateTargets';
 
 export interface Redirect {
   rule: RedirectRule;
-  target: string;
+  target: DecodedText;
   parsedTarget: ParsedUrl;
-  /** Converts an index of `target`, or its length, to an index of the wrapper. */
-  getWrapperIndex(targetIndex: number): number;
+  /** The index of the encoded target in the wrapper. */
+  targetStart: number;
 }
 
 function readRedirect(
@@ -24,21 +25,10 @@ function readRedirect(
   }
   // A fragment that directly follows the target belongs to it.
   const inheritsFragment = url[end] === '#' && !decoded.text.includes('#');
-  const target = inheritsFragment ? decoded.text + fragment : decoded.text;
-  const parsedTarget = parseUrl(target);
-  return (
-    parsedTarget && {
-      rule,
-      target,
-      parsedTarget,
-      getWrapperIndex: targetIndex => {
-        const sourceIndex = decoded.sourceIndexes[targetIndex];
-        return sourceIndex === undefined
-          ? end + targetIndex - decoded.text.length
-          : start + sourceIndex;
-      },
-    }
-  );
+  const text = inheritsFragment ? decoded.text + fragment : decoded.text;
+  const parsedTarget = parseUrl(text);
+  const target = { text, anchors: decoded.anchors };
+  return parsedTarget && { rule, target, parsedTarget, targetStart: start };
 }
 
 /**

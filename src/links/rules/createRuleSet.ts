@@ -26,8 +26,8 @@ export interface RuleFiles {
 /** Every lookup returns only rules whose hosts match `site`. `key` is in lower case. */
 export interface RuleSet {
   findParamRule(site: Site, key: string): ParamRule | undefined;
-  findKeyExceptions(site: Site, key: string): readonly Exception[];
-  /** The exceptions that list no keys. */
+  /** The exceptions for `key` that list no hosts. */
+  findGlobalExceptions(key: string): readonly Exception[];
   findSiteExceptions(site: Site): readonly Exception[];
   findRedirectRules(site: Site): readonly RedirectRule[];
   findPathRules(site: Site): readonly PathRule[];
@@ -43,10 +43,9 @@ function getSiteNames(entry: RuleEntry): string[] {
 
 function findForSite<Rule extends { hosts: string[] | null }>(
   index: RuleIndex<Rule>,
-  indexKey: string,
   site: Site,
 ): readonly Rule[] {
-  const rules = index(indexKey);
+  const rules = index(site.name);
   return rules.length === 0
     ? rules
     : rules.filter(rule => matchesHost(site, rule.hosts));
@@ -64,15 +63,16 @@ export function createRuleSet(files: RuleFiles): RuleSet {
         ? [String(entry.key).slice(0, MIN_PREFIX_LENGTH).toLowerCase()]
         : [],
   );
-  const keyExceptions = createRuleIndex(
+  const globalExceptions = createRuleIndex(
     files.exceptions,
     exceptionSchema,
-    entry => readStrings(entry.keys).map(key => key.toLowerCase()),
+    entry =>
+      entry.hosts ? [] : readStrings(entry.keys).map(key => key.toLowerCase()),
   );
   const siteExceptions = createRuleIndex(
     files.exceptions,
     exceptionSchema,
-    entry => (entry.keys === undefined ? getSiteNames(entry) : []),
+    getSiteNames,
   );
   const redirectRules = createRuleIndex(
     files.redirectRules,
@@ -91,9 +91,9 @@ export function createRuleSet(files: RuleFiles): RuleSet {
       prefixRules(key.slice(0, MIN_PREFIX_LENGTH)).find(
         rule => key.startsWith(rule.key) && matchesHost(site, rule.hosts),
       ),
-    findKeyExceptions: (site, key) => findForSite(keyExceptions, key, site),
-    findSiteExceptions: site => findForSite(siteExceptions, site.name, site),
-    findRedirectRules: site => findForSite(redirectRules, site.name, site),
-    findPathRules: site => findForSite(pathRules, site.name, site),
+    findGlobalExceptions: globalExceptions,
+    findSiteExceptions: site => findForSite(siteExceptions, site),
+    findRedirectRules: site => findForSite(redirectRules, site),
+    findPathRules: site => findForSite(pathRules, site),
   };
 }

@@ -1,4 +1,4 @@
-import type { DecodedText } from './decodePercent';
+import type { Anchor, DecodedText } from './decodedText';
 
 const ALPHABET =
   'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
@@ -17,7 +17,7 @@ function formatByte(byte: number): string {
  */
 export function decodeBase64Url(source: string): DecodedText | null {
   const digits = source.replace(PADDING_PATTERN, '');
-  const sourceIndexes: number[] = [];
+  const anchors: Anchor[] = [];
   let text = '';
   let pendingBits = 0;
   let pendingBitCount = 0;
@@ -31,14 +31,12 @@ export function decodeBase64Url(source: string): DecodedText | null {
     if (pendingBitCount >= 8) {
       pendingBitCount -= 8;
       const divisor = 2 ** pendingBitCount;
+      // A byte spans two digits and is anchored to the first.
+      anchors.push({ textIndex: text.length, sourceIndex: index - 1 });
       text += formatByte(Math.floor(pendingBits / divisor));
       pendingBits %= divisor;
-      // A byte spans two digits and is mapped to the first.
-      while (sourceIndexes.length < text.length) {
-        sourceIndexes.push(index - 1);
-      }
     }
   }
-  sourceIndexes.push(source.length);
-  return { text, sourceIndexes };
+  anchors.push({ textIndex: text.length, sourceIndex: source.length });
+  return { text, anchors };
 }

@@ -1,8 +1,4 @@
-export interface DecodedText {
-  text: string;
-  /** The source index of each code unit of `text`, followed by the source length. */
-  sourceIndexes: number[];
-}
+import type { Anchor, DecodedText } from './decodedText';
 
 const TAIL = '%[89ab][0-9a-f]';
 /** One well-formed UTF-8 sequence (RFC 3629, section 4), excluding ASCII controls and space. */
@@ -23,14 +19,8 @@ const ASCII_ESCAPE_LENGTH = 3;
  * encoded, so a decoded URL is still one token.
  */
 export function decodePercent(source: string): DecodedText {
-  const sourceIndexes: number[] = [];
-  let nextIndex = 0;
-  const mapUnchangedUntil = (end: number) => {
-    for (; nextIndex < end; nextIndex += 1) {
-      sourceIndexes.push(nextIndex);
-    }
-  };
-
+  const anchors: Anchor[] = [];
+  let removedLength = 0;
   const text = source.replace(
     ESCAPED_CHARACTER_PATTERN,
     (escape: string, index: number) => {
@@ -41,11 +31,11 @@ export function decodePercent(source: string): DecodedText {
       ) {
         return escape;
       }
-      mapUnchangedUntil(index + character.length);
-      nextIndex = index + escape.length;
+      const sourceIndex = index + escape.length;
+      removedLength += escape.length - character.length;
+      anchors.push({ textIndex: sourceIndex - removedLength, sourceIndex });
       return character;
     },
   );
-  mapUnchangedUntil(source.length + 1);
-  return { text, sourceIndexes };
+  return { text, anchors };
 }

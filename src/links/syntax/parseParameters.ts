@@ -13,6 +13,8 @@ export interface Parameter extends TextRange {
 }
 
 const TEXT_DIRECTIVE = ':~:';
+/** A first key with `/` or `?` is an application route, as in `#/inbox?id=4`. */
+const FRAGMENT_LIST_PATTERN = /^[^=/?]*=/;
 
 /** `offset` is the index of `list` in the URL. */
 function parseList(list: string, offset: number): Parameter[] {
@@ -44,7 +46,7 @@ export function parseQueryParameters(url: ParsedUrl): Parameter[] {
 /** Parses a fragment of the form `#key=value&…`, up to any text directive (`:~:text=`). */
 export function parseFragmentParameters(url: ParsedUrl): Parameter[] {
   const { origin, path, query, fragment } = url;
-  if (!fragment.includes('=')) {
+  if (!FRAGMENT_LIST_PATTERN.test(fragment)) {
     return [];
   }
   const directiveIndex = fragment.indexOf(TEXT_DIRECTIVE);

@@ -1,12 +1,13 @@
 import type { Deletion } from '../deletions';
 import type { PathRule } from '../rules/ruleSchemas';
+import type { ParsedUrl } from '../syntax/parseUrl';
 
 /**
- * Applies the first of `rules` that matches `path`; the ranges index `path`.
+ * Applies the first of `rules` that matches the path.
  * A match is deleted except for its first capture group, which is a prefix to keep.
  */
 export function findPathDeletions(
-  path: string,
+  { origin, path }: ParsedUrl,
   rules: readonly PathRule[],
 ): Deletion[] {
   for (const { family, name, pattern } of rules) {
@@ -16,8 +17,8 @@ export function findPathDeletions(
         kind: 'path',
         name,
         family,
-        start: match.index + (match[1]?.length ?? 0),
-        end: match.index + match[0].length,
+        start: origin.length + match.index + (match[1]?.length ?? 0),
+        end: origin.length + match.index + match[0].length,
       }),
     );
     if (deletions.length > 0) {

@@ -9,30 +9,40 @@ import {
 } from '../syntax/parseParameters';
 import type { ParsedUrl } from '../syntax/parseUrl';
 import { createParameterDeletions } from './createParameterDeletions';
+import {
+  filterByCondition,
+  findExceptions,
+  keepsKey,
+  keepsUrl,
+} from './exceptions';
 import { findPathDeletions } from './findPathDeletions';
 
-/**
- * Returns a memoized test of an exception's `contains` condition. `getText` must return only text
- * that no rule removes, so that the condition has the same value for the cleaned URL.
- */
-function createConditionTest(
-  getText: () => string,
-): (exception: Exception) => boolean {
-  let text: string | undefined;
-  let results: Map<Exception, boolean> | undefined;
-  return exception => {
-    if (exception.contains === undefined) {
-      return true;
-    }
-    results ??= new Map();
-    let result = results.get(exception);
-    if (result === undefined) {
-      const lowerCaseText = (text ??= getText().toLowerCase());
-      result = exception.contains.some(part => lowerCaseText.includes(part));
-      results.set(exception, result);
-    }
-    return result;
-  };
+type MatchedRules = readonly (ParamRule | undefined)[];
+
+function getUntrackedQuery(
+  url: string,
+  query: readonly Parameter[],
+  queryRules: MatchedRules,
+): string {
+  return query
+    .map(({ start, end }, index) =>
+      queryRules[index] ? '' : `&${url.slice(start, end)}`,
+    )
+    .join('');
+}
+
+function applyExceptions(
+  parameters: readonly Parameter[],
+  matchedRules: MatchedRules,
+  exceptions: readonly Exception[],
+): MatchedRules {
+  return exceptions.length === 0
+    ? matchedRules
+    : parameters.map(({ key }, index) =>
+        exceptions.some(exception => keepsKey(exception, key))
+          ? undefined
+          : matchedRules[index],
+      );
 }
 
 /** Returns the tracking path segments and parameters of `url` that no exception keeps, in order. */
@@ -42,11 +52,10 @@ export function findTrackerDeletions(
   site: Site,
   rules: RuleSet,
 ): Deletion[] {
-  const { origin, path } = parsedUrl;
+  const pathDeletions = findPathDeletions(parsedUrl, rules.findPathRules(site));
   const query = parseQueryParameters(parsedUrl);
-  const fragment = parseFragmentParameters(parsedUrl);
-  const pathDeletions = findPathDeletions(path, rules.findPathRules(site));
   const queryRules = query.map(({ key }) => rules.findParamRule(site, key));
+  const fragment = parseFragmentParameters(parsedUrl);
   // A fragment component without a value is an anchor.
   const fragmentRules = fragment.map(({ key, valueStart }) =>
     valueStart === null ? undefined : rules.findParamRule(site, key),
@@ -59,46 +68,28 @@ export function findTrackerDeletions(
     return [];
   }
 
-  const meetsCondition = createConditionTest(() =>
-    [
-      deleteRanges(path, pathDeletions),
-      ...query
-        .filter((_, index) => queryRules[index] === undefined)
-        .map(({ start, end }) => url.slice(start, end)),
-    ].join('&'),
-  );
-  const hasException = (key: string, keep: Exception['keep']) =>
-    rules
-      .findKeyExceptions(site, key)
-      .some(exception => exception.keep === keep && meetsCondition(exception));
-  if (
-    rules.findSiteExceptions(site).some(meetsCondition) ||
-    query.some(({ key }) => hasException(key, 'url'))
-  ) {
+  let exceptions = findExceptions(site, query.concat(fragment), rules);
+  if (exceptions.some(({ contains }) => contains !== undefined)) {
+    const { origin, path } = parsedUrl;
+    exceptions = filterByCondition(
+      exceptions,
+      deleteRanges(origin + path, pathDeletions).slice(origin.length) +
+        getUntrackedQuery(url, query, queryRules),
+    );
+  }
+  if (exceptions.some(exception => keepsUrl(exception, query))) {
     return [];
   }
-
-  const findListDeletions = (
-    parameters: Parameter[],
-    matchedRules: (ParamRule | undefined)[],
-  ) =>
+  return pathDeletions.concat(
     createParameterDeletions(
       url,
-      parameters,
-      parameters.map(({ key }, index) =>
-        matchedRules[index] && !hasException(key, 'keys')
-          ? matchedRules[index]
-          : undefined,
-      ),
-    );
-  return pathDeletions
-    .map(deletion => ({
-      ...deletion,
-      start: origin.length + deletion.start,
-      end: origin.length + deletion.end,
-    }))
-    .concat(
-      findListDeletions(query, queryRules),
-      findListDeletions(fragment, fragmentRules),
-    );
+      query,
+      applyExceptions(query, queryRules, exceptions),
+    ),
+    createParameterDeletions(
+      url,
+      fragment,
+      applyExceptions(fragment, fragmentRules, exceptions),
+    ),
+  );
 }
