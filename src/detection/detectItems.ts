@@ -22,15 +22,16 @@ const LOOKAHEAD_LENGTH = 500;
 function findCandidates(text: string, regionCode?: string): Candidate[] {
   const screen = analyzeScreen(text);
   const links = findLinks(text);
+  const labeledCodes = detectLabeledCodes(screen);
   return [
     ...detectWifiPasswords(screen),
     ...detectUrls(text, links),
     ...detectEmails(links),
     ...detectTrackingNumbers(screen),
-    ...detectLabeledCodes(screen),
+    ...labeledCodes,
     ...detectPhones(screen, regionCode),
     ...detectAddresses(screen),
-    ...detectUnlabeledCodes(screen),
+    ...detectUnlabeledCodes(screen, labeledCodes.length > 0),
   ];
 }
 

@@ -15,12 +15,14 @@ export interface TextSpan extends Span {
  * - `secret`: a code to type in (`OTP`, `Promo code`).
  * - `reference`: an identifier to quote (`Booking ref`, `Order number`).
  * - `subject`: a noun that only sometimes precedes an identifier (`Order`).
+ * - `qualifier`: a word that only narrows the next term (the `Security` of `Security code`).
  * - `other`: a value that is not an item (`Model`, `Balance`, `ZIP code`).
  */
 export type LabelRole =
   | 'secret'
   | 'reference'
   | 'subject'
+  | 'qualifier'
   | 'tracking'
   | 'phone'
   | 'other';
@@ -36,14 +38,28 @@ export interface LabeledToken extends Token {
   label: Label;
 }
 
-/** The analysis of one text that all detectors share. */
-export interface Screen {
+export type Topic =
+  | 'booking'
+  | 'shipping'
+  | 'commerce'
+  | 'technical'
+  | 'media'
+  | 'wifi'
+  | 'meeting'
+  | 'gift'
+  | 'verification'
+  | 'promotion'
+  | 'programming';
+
+export interface ScreenText {
   text: string;
   /** `text` in lower case, with spaces for hyphens, at the same indexes. */
   foldedText: string;
-  /** The distinct words of `foldedText`. */
-  words: Set<string>;
-  labels: Label[];
+  topics: Set<Topic>;
+}
+
+/** The analysis of one text that all detectors share. */
+export interface Screen extends ScreenText {
   tokens: Token[];
   /** The tokens that have a label, by `startIndex`. */
   labeledTokens: Map<number, LabeledToken>;

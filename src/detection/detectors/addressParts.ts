@@ -34,6 +34,10 @@ const UNIT = `(?:${createAlternation(
 )}\\.? ?#?${UNIT_NUMBER}|# ?${UNIT_NUMBER}|(?:\\d{1,3}(?:st|nd|rd|th)|ground|first|second|third) (?:floor|fl))`;
 const BUILDING = `(?:[A-Z][a-z']+ ){1,2}${createAlternation(BUILDING_WORDS)}`;
 
+const ROUTE_NUMBER_AFTER = new RegExp(
+  `(?<=highway|hwy|route|(?:county|state|ranch) (?:road|rd)) \\d{1,4}${END}`,
+  'iy',
+);
 const DIRECTION_AFTER = new RegExp(
   `\\.? (?:[NS][EW]?|[EW]|North|South|East|West|Ouest|Est)${END}(?!['/-])`,
   'y',
@@ -49,7 +53,7 @@ const DISTINCTIVE_LOCALITY = new RegExp(
   'y',
 );
 const NUMERIC_LOCALITY = new RegExp(
-  `\\.?(?:,? |,?\\n)(?:(?:\\d{4,5}|\\d{4} ?[A-Z]{2}) ${NAME_WORD}(?<!\\.)|${TOWN}(?:(?:,\\n|, )${TOWN}){0,3}(?:,? | - )(?:${ZIP}|\\d{6}|(?!19|20)\\d{4}))${END}`,
+  `\\.?(?:,? |,?\\n)(?:(?:\\d{4,5}|\\d{4} ?[A-Z]{2}|\\d{3} \\d\\d) ${NAME_WORD}(?<!\\.)|${TOWN}(?:(?:,\\n|, )${TOWN}){0,3}(?:,? | - )(?:${ZIP}|\\d{6}|(?!19|20)\\d{4}))${END}`,
   'y',
 );
 const TOWN_AND_STATE = new RegExp(
@@ -60,6 +64,11 @@ const TOWN_ONLY = new RegExp(
   `\\.?, ${TOWN}(?<!\\.)(?=[.,!?\\n]|$| [a-z(])`,
   'y',
 );
+
+/** The `12` of `County Road 12`. */
+export function readRouteNumber(text: string, index: number): string {
+  return matchAt(text, index, ROUTE_NUMBER_AFTER);
+}
 
 export function readDirection(text: string, index: number): string {
   return matchAt(text, index, DIRECTION_AFTER);

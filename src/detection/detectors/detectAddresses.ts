@@ -1,11 +1,12 @@
-import { hasTopic } from '../evidence/hasTopic';
 import {
   AMBIGUOUS_STREET_TYPES,
+  COUNTED_WORDS,
   LEADING_STREET_TYPES,
+  NON_STREET_PHRASES,
   STREET_ENDINGS,
   STREET_TYPES,
 } from '../tables/addressTerms';
-import { FUNCTION_WORDS, UNITS } from '../tables/vocabulary';
+
 import { findSpans, getTextBefore, matchAt } from '../text/spans';
 import { createAlternation, LETTERS } from '../text/words';
 import type { Candidate, Screen, Span, TextSpan } from '../types';
@@ -16,12 +17,13 @@ import {
   readDistinctiveLocality,
   readLocality,
   readNumericLocality,
+  readRouteNumber,
   readUnits,
   readUnitsBefore,
 } from './addressParts';
 
 const HOUSE_NUMBER = new RegExp(
-  `\\b(?:(?:\\d{1,5}[A-Za-z]?[-/])?\\d{1,5}[A-Za-z]?|One)(?<![$£€:.,/#-]\\w{1,5}),? (?=[${LETTERS}]|\\d{1,3}(?:st|nd|rd|th) )`,
+  `\\b(?=\\d|One)(?<![$£€/#-]|\\d[:.,])(?:(?:\\d{1,5}[A-Za-z]?[-/])?\\d{1,5}[A-Za-z]?|One),? (?=[${LETTERS}]|\\d{1,3}(?:st|nd|rd|th) )`,
   'g',
 );
 const STREET_WORD = `(?:${NAME_WORD}|\\d{1,3}(?:st|nd|rd|th|ST|ND|RD|TH))`;
@@ -37,9 +39,8 @@ const WRAPPED_STREET_NAME = new RegExp(
 );
 const LOWER_CASE_STREET_NAME =
   /(?:[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|blvd|crescent|terrace)\b/y;
-const ROUTE_NUMBER = / \d{1,4}\b(?![:.]\d)/y;
 const PO_BOX = /\b(?:G?P\.? ?O\.? ?Box|Locked Bag) \d{1,6}\b/gi;
-const NUMBER_AFTER_STREET = / \d{1,4}[a-z]?(?=(?:,? |,?\n)\d{4})/g;
+const NUMBER_AFTER_STREET = / \d{1,4}[a-z]?(?=(?:,? |,?\n)\d{3})/g;
 const STREET_BEFORE_NUMBER = new RegExp(
   `(?:\\b(?:Calle|Avenida|Paseo|Carrer|Via|Viale|Piazza|Corso|Rua)(?: ${NAME_WORD}){1,4},?|(?:[A-ZÀ-Þ][${LETTERS}-]*|[A-ZÀ-Þ][${LETTERS}]+ [A-Z])${createAlternation(
     [...STREET_ENDINGS, 'traße', 'trasse'],
@@ -60,7 +61,9 @@ function findAddressEnd(
   streetEndIndex: number,
   readTown: typeof readLocality,
 ): { endIndex: number; hasLocality: boolean } {
-  const unitIndex = streetEndIndex + readDirection(text, streetEndIndex).length;
+  const directionIndex =
+    streetEndIndex + readRouteNumber(text, streetEndIndex).length;
+  const unitIndex = directionIndex + readDirection(text, directionIndex).length;
   const localityIndex = unitIndex + readUnits(text, unitIndex).length;
   const locality = readTown(text, localityIndex);
   return {
@@ -92,16 +95,13 @@ function measureToStreetType(
     .replace(/\.$/, '').length;
 }
 
-function isProse(words: string[]): boolean {
-  return words.some((word, index) => {
-    const foldedWord = foldWord(word);
-    return (
-      word.length > 1 &&
-      foldedWord !== 'new' &&
-      foldedWord !== 'the' &&
-      (FUNCTION_WORDS.has(foldedWord) || (index === 0 && UNITS.has(foldedWord)))
-    );
-  });
+/** True for `5 Ways Wall Street` and `2 TB Hard Drive`. */
+function isPhrase(words: string[]): boolean {
+  const foldedWords = words.map(foldWord);
+  return (
+    COUNTED_WORDS.has(foldedWords[0] ?? '') ||
+    NON_STREET_PHRASES.has(foldedWords.slice(-2).join(' '))
+  );
 }
 
 function readStreetName(text: string, houseNumber: TextSpan): string {
@@ -143,8 +143,9 @@ function findEndAfterHouseNumber(
       readLocality,
     );
     const isTitleOrPhrase =
-      isProse(name.slice(0, typedLength).split(/\s/)) ||
-      hasTopic(screen, 'media');
+      isPhrase(name.slice(0, typedLength).split(/\s/)) ||
+      screen.topics.has('media') ||
+      screen.labeledTokens.get(houseNumber.startIndex)?.label.role === 'other';
     if (hasLocality || !isTitleOrPhrase) {
       return endIndex;
     }
@@ -153,19 +154,16 @@ function findEndAfterHouseNumber(
   const hasLeadingType = LEADING_STREET_TYPES.has(foldWord(words[0] ?? ''));
   const hasAmbiguousType =
     measureToStreetType(words, AMBIGUOUS_STREET_TYPES) > 0;
-  if (!hasLeadingType && !hasAmbiguousType && isProse(words.slice(0, 1))) {
+  if (!hasLeadingType && !hasAmbiguousType && isPhrase(words.slice(0, 1))) {
     return undefined;
   }
-  const routeLength = /(?:highway|hwy|route)$/i.test(name)
-    ? matchAt(text, nameEndIndex, ROUTE_NUMBER).length
-    : 0;
   const readTown =
     (hasLeadingType && words.length > 1) || hasAmbiguousType
       ? readLocality
       : readDistinctiveLocality;
   const { endIndex, hasLocality } = findAddressEnd(
     text,
-    nameEndIndex + routeLength,
+    nameEndIndex,
     readTown,
   );
   return hasLocality ? endIndex : undefined;

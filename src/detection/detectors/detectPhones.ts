@@ -1,5 +1,4 @@
 import { isPossiblePhoneNumber } from 'libphonenumber-js';
-import { hasTopic } from '../evidence/hasTopic';
 import { hasQuantityContext, isDate } from '../evidence/quantities';
 import {
   createSpan,
@@ -25,7 +24,7 @@ const NATIONAL_FORMATS = [
   /^1[-. ]8\d\d[-. ].*[A-Z]/, // vanity
   /^(?:1 ?)?[2-9]\d\d \d{3} \d{4}$/, // North America, with spaces
   /^\(0\d{1,4}\) ?\d{3,4}[ -]?\d{3,4}$/, // area code in parentheses
-  /^(?=(?:\D?\d){10,12}$)0[1-9]\d{0,3}[ -]\d{3,8}(?:[ -]\d{2,4}){0,2}$/, // trunk prefix
+  /^(?=(?:\D?\d){10,12}$)0[1-9]\d{0,4}[ -]\d{3,8}(?:[ -]\d{2,4}){0,2}$/, // trunk prefix
   /^0[1-9](?:[ .]\d\d){4}$/, // France
   /^07\d{9}$|^04\d{8}$/, // UK and Australian mobiles
   /^1[38]00[ -]\d{3}[ -]\d{3,4}$/, // Australian and Indian service numbers
@@ -137,8 +136,8 @@ function isPhone(screen: Screen, span: TextSpan, regionCode?: string): boolean {
   return (
     isUsualGrouping &&
     getDigits(value).length >= 8 &&
-    !hasTopic(screen, 'commerce') &&
-    !hasTopic(screen, 'technical') &&
+    !screen.topics.has('commerce') &&
+    !screen.topics.has('technical') &&
     resolveNationalPhone(value, regionCode) !== undefined
   );
 }

@@ -1,5 +1,4 @@
 import { hasLuhnCheckDigit } from '../evidence/checkDigits';
-import { hasTopic } from '../evidence/hasTopic';
 import { hasQuantityContext } from '../evidence/quantities';
 import {
   CARRIER_NAMES,
@@ -75,7 +74,7 @@ function isUnlabeledTrackingNumber(
   if (!BASELINE_SHAPE.test(value)) {
     return false;
   }
-  if (namedCarrier || hasTopic(screen, 'shipping')) {
+  if (namedCarrier || screen.topics.has('shipping')) {
     return true;
   }
   const isCardOrImei =
@@ -87,8 +86,8 @@ function isUnlabeledTrackingNumber(
     !isCardOrImei &&
     !isTimetable &&
     !/0{6}$/.test(value) &&
-    !hasTopic(screen, 'commerce') &&
-    !hasTopic(screen, 'technical')
+    !screen.topics.has('commerce') &&
+    !screen.topics.has('technical')
   );
 }
 

@@ -8,9 +8,12 @@ import type { Candidate } from '../types';
 import type { Link } from './findLinks';
 
 const SOURCE_CODE_AFTER = /\(| ?=|@/y;
-const INVITATION_BEFORE = /\b(?:visit|go to|website:?|web:) $/i;
+const INVITATION_BEFORE =
+  /\b(?:visit|go to|(?:book|order|more|online|us) at|website:?|web:)\s$/i;
 /** A missing space after a full stop (`done.Me too`), or a product name (`ASP.NET`). */
 const NOT_A_HOST = /[a-z]\.[A-Z][a-z]+$|^[A-Z]{1,3}\.NET$|^\d+\.[a-z]{2}$/;
+
+const BRAND_NAME = /^[A-Z][a-z]+\.[a-z]+$/;
 
 function isBareDomainLink(text: string, link: Link): boolean {
   const [host = '', path] = link.text.split('/');
@@ -18,7 +21,10 @@ function isBareDomainLink(text: string, link: Link): boolean {
     .toLowerCase()
     .split('.')
     .reverse();
-  if (/^www\./i.test(host)) {
+  if (
+    /^www\./i.test(host) ||
+    INVITATION_BEFORE.test(getTextBefore(text, link.startIndex))
+  ) {
     return true;
   }
   if (
@@ -29,9 +35,8 @@ function isBareDomainLink(text: string, link: Link): boolean {
   }
   return (
     Boolean(path) ||
-    UNAMBIGUOUS_DOMAINS.has(topLevelLabel) ||
     SECOND_LEVEL_LABELS.has(secondLevelLabel) ||
-    INVITATION_BEFORE.test(getTextBefore(text, link.startIndex))
+    (UNAMBIGUOUS_DOMAINS.has(topLevelLabel) && !BRAND_NAME.test(host))
   );
 }
 

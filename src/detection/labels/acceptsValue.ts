@@ -2,6 +2,7 @@ import {
   isFlightNumber,
   isFormattedPhone,
   isInterfaceWord,
+  isKnownNonCode,
   isPronounceable,
 } from '../evidence/codeShapes';
 import { isMeasurement, isQuantity, isYear } from '../evidence/quantities';
@@ -9,96 +10,97 @@ import { getTextBefore, matchAt } from '../text/spans';
 import { getDigits, removeWhitespace } from '../text/words';
 import type { Label, Token } from '../types';
 
-/** `adjacent` is directly after the label on its line; `remote` is anywhere else. */
-export type Proximity = 'adjacent' | 'remote';
-
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 40;
-const MIN_SUBJECT_VALUE_LENGTH = 5;
+
 const MIN_TRACKING_LENGTH = 8;
 const MIN_TRACKING_DIGIT_COUNT = 4;
 const RECORD_LOCATOR_LENGTH = 6;
-const STREET_NAME =
-  / (?:[A-Z][A-Za-z]* ){1,2}(?:St|Street|Ave|Avenue|Rd|Road|Blvd|Dr|Drive|Lane|Ln|Way)\b/y;
+const CAPITAL_LETTERS = /^[A-Z][A-Z-]+$/;
+const PHONE_START_BEFORE = /(?:\+|\+\d{1,3} |\(\d{2,4}\) ?)$/;
+const STATE_BEFORE = /, [A-Z]{2,3} $/;
+const ROUND_NUMBER = /^\d{1,3}00+$/;
+const USER_NAME = /^[A-Z]?[a-z]{3,}-?\d{1,2}$|[a-z]_/;
+const STREET_NAME_AFTER =
+  / (?:[NSEW]\.? )?(?:\w+ ){1,2}(?:St|Street|Ave|Avenue|Rd|Road|Blvd|Dr|Drive|Lane|Ln|Way)\b/y;
 
-function acceptsLetters(
-  text: string,
-  label: Label,
-  token: Token,
-  proximity: Proximity,
-): boolean {
-  const value = token.text;
-  if (!/^[A-Z][A-Z-]+$/.test(value) || isInterfaceWord(value)) {
-    return false;
-  }
-  if (value.length > MIN_CODE_LENGTH && !isPronounceable(value)) {
-    return true;
-  }
-  const standsOut =
-    label.text !== label.text.toUpperCase() || text[label.endIndex] === ':';
-  if (label.role === 'subject' || !standsOut) {
-    return false;
-  }
-  return proximity === 'adjacent' || value.length === RECORD_LOCATOR_LENGTH;
+function hasDigit(token: Token): boolean {
+  return /\d/.test(token.text);
 }
 
-function acceptsCode(
-  text: string,
-  label: Label,
-  token: Token,
-  proximity: Proximity,
-): boolean {
-  const value = removeWhitespace(token.text);
-  if (value.length < MIN_CODE_LENGTH || value.length > MAX_CODE_LENGTH) {
+/** Any number is the value of a label whose value is not an identifier. */
+function takesAnyNumber(label: Label): boolean {
+  return label.role === 'other' || label.role === 'phone';
+}
+
+function hasIdentifierShape(text: string, label: Label, token: Token): boolean {
+  const { length } = removeWhitespace(token.text);
+  const isLongEnough =
+    label.role === 'tracking'
+      ? length >= MIN_TRACKING_LENGTH &&
+        getDigits(token.text).length >= MIN_TRACKING_DIGIT_COUNT
+      : length >= MIN_CODE_LENGTH;
+  if (!isLongEnough || length > MAX_CODE_LENGTH) {
     return false;
   }
-  if (!/\d/.test(value)) {
-    return acceptsLetters(text, label, token, proximity);
-  }
-  if (
-    isQuantity(text, token) ||
-    (/[+(]$/.test(getTextBefore(text, token.startIndex, 1)) &&
-      /^\d{1,3}\b/.test(token.text)) ||
-    text[token.startIndex - 1] === '+'
-  ) {
-    return false;
-  }
-  if (label.role !== 'subject' && proximity === 'adjacent') {
-    return true;
-  }
+  return hasDigit(token)
+    ? !isQuantity(text, token) &&
+        !PHONE_START_BEFORE.test(getTextBefore(text, token.startIndex, 8))
+    : CAPITAL_LETTERS.test(token.text) && !isInterfaceWord(token.text);
+}
+
+/** A word in capitals is a code only where the label is not in capitals too, or has a colon. */
+function standsOutFromLabel(text: string, label: Label): boolean {
   return (
-    !(
-      label.role === 'subject' &&
-      value.length < MIN_SUBJECT_VALUE_LENGTH &&
-      text[label.endIndex] !== ':'
-    ) &&
-    !isYear(value) &&
-    !(isMeasurement(value) && label.role !== 'secret') &&
-    !(isFlightNumber(value) && label.role === 'subject') &&
-    !isFormattedPhone(value) &&
-    !/^[A-Z]?[a-z]{3,}-?\d{1,2}$/.test(value) &&
-    matchAt(text, token.endIndex, STREET_NAME) === ''
+    label.role !== 'subject' &&
+    (label.text !== label.text.toUpperCase() || text[label.endIndex] === ':')
   );
 }
 
-/** True when `token` has a shape that the value of `label` can have. */
-export function acceptsValue(
+/** True when `token` can be the value of a `label` that is not directly before it. */
+export function acceptsRemoteValue(
   text: string,
   label: Label,
   token: Token,
-  proximity: Proximity,
 ): boolean {
-  switch (label.role) {
-    case 'other':
-    case 'phone':
-      return /\d/.test(token.text);
-    case 'tracking':
-      return (
-        token.text.length >= MIN_TRACKING_LENGTH &&
-        getDigits(token.text).length >= MIN_TRACKING_DIGIT_COUNT &&
-        acceptsCode(text, label, token, 'remote')
-      );
-    default:
-      return acceptsCode(text, label, token, proximity);
+  if (takesAnyNumber(label)) {
+    return hasDigit(token);
   }
+  if (!hasIdentifierShape(text, label, token)) {
+    return false;
+  }
+  const value = token.text;
+  if (!hasDigit(token)) {
+    return (
+      (value.length > MIN_CODE_LENGTH && !isPronounceable(value)) ||
+      (value.length === RECORD_LOCATOR_LENGTH &&
+        standsOutFromLabel(text, label))
+    );
+  }
+  const isWeakSubjectValue = ROUND_NUMBER.test(value) || isFlightNumber(value);
+  return !(
+    (label.role === 'subject' && isWeakSubjectValue) ||
+    isYear(value) ||
+    isMeasurement(value) ||
+    isKnownNonCode(value) ||
+    isFormattedPhone(value) ||
+    USER_NAME.test(value) ||
+    STATE_BEFORE.test(getTextBefore(text, token.startIndex, 6)) ||
+    matchAt(text, token.endIndex, STREET_NAME_AFTER) !== ''
+  );
+}
+
+/** True when `token` can be the value of the `label` directly before it on its line. */
+export function acceptsAdjacentValue(
+  text: string,
+  label: Label,
+  token: Token,
+): boolean {
+  const isExplicit = label.role === 'secret' || label.role === 'reference';
+  return (
+    (isExplicit &&
+      (hasDigit(token) || standsOutFromLabel(text, label)) &&
+      hasIdentifierShape(text, label, token)) ||
+    acceptsRemoteValue(text, label, token)
+  );
 }

@@ -1,112 +1,98 @@
-import {
-  SUFFIX_TERMS,
-  TERMS_BY_ROLE,
-  UNSPACED_TERMS,
-} from '../tables/labelTerms';
-import { findSpans, matchAt } from '../text/spans';
+import { CODE_NOUNS } from '../tables/labelTerms';
+import { createSpan, getTextBefore, matchAt } from '../text/spans';
 import { LETTERS } from '../text/words';
-import type { Label, LabelRole, TextSpan } from '../types';
-
-interface Term {
-  text: string;
-  role: LabelRole | 'suffix';
-}
+import type { Label, LabelRole, ScreenText, TextSpan } from '../types';
+import { getTermsStartingWith } from './termIndex';
+import type { Term } from './termIndex';
 
 const MAX_LABEL_LENGTH = 40;
-const WORD = new RegExp(
-  [`[${LETTERS}]+`, '#', ...UNSPACED_TERMS].join('|'),
-  'g',
-);
 const LETTER = new RegExp(`[${LETTERS}]`, 'y');
-const TERM_SEPARATOR = /^(?:\.? ?|-)$/;
-const IDENTIFIER_CONTINUATION = /-?[A-Z]{0,4}\d|[_@]|\.com/y;
-const IDENTIFIER_PREFIX = /[\d_@]/;
+const SUFFIX_SEPARATOR = /^(?:\.? ?|-)$/;
+const IDENTIFIER_BEFORE = /(?:[\d_@]|\d[A-Z]{0,4}-)$/;
+const IDENTIFIER_AFTER = /[A-Z]{0,4}\d|-[A-Z-]{0,8}\d|[_@]|\.com/y;
+const CAPITALIZED = /^[A-Z][a-z]/;
+const LATIN_START = /^[A-Za-z]/;
 
-function indexTermsByFirstWord(): Map<string, Term[]> {
-  const terms: Term[] = [
-    ...SUFFIX_TERMS.map(text => ({ text, role: 'suffix' as const })),
-    ...UNSPACED_TERMS.map(text => ({ text, role: 'secret' as const })),
-    ...Object.entries(TERMS_BY_ROLE).flatMap(([role, texts]) =>
-      texts.map(text => ({ text, role: role as LabelRole })),
-    ),
-  ].sort((first, second) => second.text.length - first.text.length);
-  const termsByFirstWord = new Map<string, Term[]>();
-  for (const term of terms) {
-    const firstWord = term.text.match(WORD)?.[0] ?? term.text;
-    termsByFirstWord.set(firstWord, [
-      ...(termsByFirstWord.get(firstWord) ?? []),
-      term,
-    ]);
-  }
-  return termsByFirstWord;
-}
-
-const TERMS_BY_FIRST_WORD = indexTermsByFirstWord();
-
-export function findWords(foldedText: string): TextSpan[] {
-  return findSpans(foldedText, WORD);
-}
-
-function findTerm(foldedText: string, word: TextSpan): Term | undefined {
-  return TERMS_BY_FIRST_WORD.get(word.text)?.find(
+function findTerm(screen: ScreenText, word: TextSpan): Term | undefined {
+  const { foldedText } = screen;
+  return getTermsStartingWith(word.text)?.find(
     term =>
-      term.text === word.text ||
-      (foldedText.startsWith(term.text, word.startIndex) &&
-        matchAt(foldedText, word.startIndex + term.text.length, LETTER) === ''),
+      (term.text === word.text ||
+        (foldedText.startsWith(term.text, word.startIndex) &&
+          matchAt(foldedText, word.startIndex + term.text.length, LETTER) ===
+            '')) &&
+      (!term.topic || screen.topics.has(term.topic)),
   );
 }
 
 /** True for the `RMA` of `RMA-7741902`, and false for the `Reference` of `Reference88K2TQ`. */
-function isPartOfIdentifier(
-  text: string,
-  startIndex: number,
-  endIndex: number,
-): boolean {
-  const termText = text.slice(startIndex, endIndex);
+function isPartOfIdentifier(text: string, span: TextSpan): boolean {
   return (
-    /^[A-Za-z]/.test(termText) &&
-    (IDENTIFIER_PREFIX.test(text[startIndex - 1] ?? '') ||
-      (!/^[A-Z][a-z]/.test(termText) &&
-        matchAt(text, endIndex, IDENTIFIER_CONTINUATION) !== ''))
+    LATIN_START.test(span.text) &&
+    (IDENTIFIER_BEFORE.test(getTextBefore(text, span.startIndex, 6)) ||
+      (!CAPITALIZED.test(span.text) &&
+        matchAt(text, span.endIndex, IDENTIFIER_AFTER) !== ''))
+  );
+}
+
+/** A complete label takes no further subject, so `Flight Booking ref Seat` is three labels. */
+function continuesLabel(
+  text: string,
+  label: Label,
+  term: Term,
+  termSpan: TextSpan,
+): boolean {
+  if (termSpan.endIndex - label.startIndex > MAX_LABEL_LENGTH) {
+    return false;
+  }
+  const separator = text.slice(label.endIndex, termSpan.startIndex);
+  if (term.role === 'suffix') {
+    return SUFFIX_SEPARATOR.test(separator);
+  }
+  const takesCodeNoun = label.role === 'secret' || label.role === 'reference';
+  return (
+    separator === ' ' &&
+    (label.role === 'qualifier' ||
+      label.role === 'subject' ||
+      (takesCodeNoun && CODE_NOUNS.has(term.text)))
   );
 }
 
 /** The last term decides, so `Order tracking` is tracking and `Order total` is not an item. */
-function combineRoles(labelRole: LabelRole, termRole: Term['role']): LabelRole {
-  if (termRole === 'suffix') {
-    return labelRole === 'subject' ? 'reference' : labelRole;
+function combineRoles(labelRole: LabelRole, term: Term): LabelRole {
+  if (term.role !== 'suffix') {
+    return term.role;
   }
-  const isQualifiedCode =
-    termRole === 'subject' &&
-    (labelRole === 'secret' || labelRole === 'reference');
-  return isQualifiedCode ? labelRole : termRole;
+  return labelRole === 'subject' || labelRole === 'qualifier'
+    ? 'reference'
+    : labelRole;
 }
 
-/** Finds each run of label terms among `words`, the words of `foldedText`. */
-export function findLabels(
-  text: string,
-  foldedText: string,
-  words: TextSpan[],
-): Label[] {
+/** Finds each run of label terms among `wordSpans`, the words of `screen.foldedText`. */
+export function findLabels(screen: ScreenText, wordSpans: TextSpan[]): Label[] {
+  const { text } = screen;
   const labels: Label[] = [];
   let lastLabel: Label | undefined;
-  for (const word of words) {
-    const { startIndex } = word;
-    const term = findTerm(foldedText, word);
-    if (!term || (lastLabel && startIndex < lastLabel.endIndex)) {
+  for (const word of wordSpans) {
+    const term = findTerm(screen, word);
+    if (!term || (lastLabel && word.startIndex < lastLabel.endIndex)) {
       continue;
     }
-    const endIndex = startIndex + term.text.length;
-    if (isPartOfIdentifier(text, startIndex, endIndex)) {
+    const termSpan = createSpan(
+      text.slice(word.startIndex, word.startIndex + term.text.length),
+      word.startIndex,
+    );
+    if (isPartOfIdentifier(text, termSpan)) {
       continue;
     }
-    if (lastLabel && continuesLabel(text, lastLabel, term, startIndex)) {
-      lastLabel.text = text.slice(lastLabel.startIndex, endIndex);
-      lastLabel.endIndex = endIndex;
-      lastLabel.role = combineRoles(lastLabel.role, term.role);
+    if (lastLabel && continuesLabel(text, lastLabel, term, termSpan)) {
+      lastLabel.text = text.slice(lastLabel.startIndex, termSpan.endIndex);
+      lastLabel.endIndex = termSpan.endIndex;
+      lastLabel.role = combineRoles(lastLabel.role, term);
     } else if (term.role !== 'suffix') {
+      const { startIndex, endIndex } = termSpan;
       lastLabel = {
-        text: text.slice(startIndex, endIndex),
+        text: termSpan.text,
         startIndex,
         endIndex,
         role: term.role,
@@ -114,32 +100,5 @@ export function findLabels(
       labels.push(lastLabel);
     }
   }
-  return labels;
-}
-
-/**
- * Only a suffix continues a complete label, and only a subject takes a further term, so the
- * column headings `Flight Booking ref Seat` are three labels.
- */
-function continuesLabel(
-  text: string,
-  label: Label,
-  term: Term,
-  termIndex: number,
-): boolean {
-  if (termIndex - label.startIndex > MAX_LABEL_LENGTH) {
-    return false;
-  }
-  const separator = text.slice(label.endIndex, termIndex);
-  if (term.role === 'suffix') {
-    return TERM_SEPARATOR.test(separator);
-  }
-  const isCodeNoun = /^(?:code|ref|reference)$/.test(term.text);
-  const isOpen =
-    label.role === 'subject' ||
-    (isCodeNoun &&
-      /^(?:conf|confirmation|pin|otp|ref|reference|locator|pnr)$/i.test(
-        label.text.slice(label.text.lastIndexOf(' ') + 1),
-      ));
-  return separator === ' ' && isOpen;
+  return labels.filter(label => label.role !== 'qualifier');
 }

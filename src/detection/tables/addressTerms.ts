@@ -6,7 +6,7 @@ export const STREET_TYPES = parseSet(`
   pl, square, sq, terrace, ter, terr, tce, crescent, cres, parade, pde, highway, hwy, parkway,
   pkwy, circle, cir, way, close, grove, gardens, gdns, mews, row, plaza, trail, trl, broadway,
   esplanade, circuit, cct, quay, wharf, embankment, turnpike, tpke, pike, freeway, fwy,
-  expressway, expy, alley, promenade, causeway, crossing, strand`);
+  expressway, expy, alley, promenade, causeway, crossing, strand, marg, salai`);
 
 /** Street types that are also common nouns, and count only with a town or postcode. */
 export const AMBIGUOUS_STREET_TYPES = parseSet(`
@@ -22,6 +22,21 @@ export const LEADING_STREET_TYPES = parseSet(`
 export const STREET_ENDINGS = parseList(
   'straße, strasse, str, weg, platz, allee, gasse, damm, straat, gracht, laan, plein, gatan, vej',
 );
+
+/** Words that make the number before them a count, a time or a date instead of a house number. */
+export const COUNTED_WORDS = parseSet(`
+  am, pm, min, mins, minute, minutes, hr, hour, hours, day, days, week, weeks, month, year, years,
+  mi, mile, miles, km, ft, gb, tb, inch, pack, bed, bedroom, star, stars, stops, blocks, reps,
+  sets, ways, things, reasons, tips, best, top, photos, reviews, results, items, people, guests,
+  the, on, in, at, to, of, for, from, and, or, by, via, near, off, jan, feb, mar, apr, jun, jul,
+  aug, sep, sept, oct, nov, dec`);
+
+/** Phrases that end in a street type but are not streets. */
+export const NON_STREET_PHRASES = parseSet(`
+  hard drive, flash drive, usb drive, state drive, external drive, test drive, wheel drive,
+  google drive, tennis court, basketball court, supreme court, food court, 1st place, 2nd place,
+  3rd place, first place, front row, cable row, barbell row, dumbbell row, seated row,
+  over row, market close, one way, milky way, animal crossing, bowling alley`);
 
 export const NAME_PARTICLES = parseList(
   'de, del, della, di, du, des, da, do, la, le, los, of, the, upon, on',

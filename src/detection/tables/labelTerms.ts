@@ -1,5 +1,5 @@
-import { parseList } from '../text/words';
-import type { LabelRole } from '../types';
+import { parseList, parseSet } from '../text/words';
+import type { LabelRole, Topic } from '../types';
 
 // Terms are in lower case, with spaces for hyphens. The longest term at an index is taken.
 
@@ -12,6 +12,18 @@ export const UNSPACED_TERMS = parseList(`
   验证码, 驗證碼, 校验码, 动态码, 取件码, 認証コード, 確認コード, 認証番号, 確認番号,
   ワンタイムパスワード, 인증번호, 인증 번호, 인증코드, رمز, कोड, ओटीपी, รหัส`);
 
+/** Words that also extend a complete code label: `Confirmation code`, `PIN code`. */
+export const CODE_NOUNS = parseSet('code, ref, reference');
+
+/** Terms whose role differs on a screen with the topic. */
+export const TOPIC_TERMS: { text: string; role: LabelRole; topic: Topic }[] = [
+  { text: 'password', role: 'secret', topic: 'meeting' },
+  { text: 'code', role: 'other', topic: 'programming' },
+  { text: 'card number', role: 'reference', topic: 'gift' },
+  { text: 'card no', role: 'reference', topic: 'gift' },
+  { text: 'card #', role: 'reference', topic: 'gift' },
+];
+
 const NON_CODE_QUALIFIERS = parseList(`
   error, status, exit, fault, response, zip, postal, post, area, country, dialing, dialling,
   dress, qr, bar, source, sort, swift, bic, ifsc, bank, branch, tax, product, item, color,
@@ -20,7 +32,7 @@ const NON_CODE_QUALIFIERS = parseList(`
 
 export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
   secret: parseList(`
-    code, codes, gate code, room code, passcode, pass code, pin, otp, tan, mtan, token, one time password,
+    code, codes, gate code, room code, security token, login token, passcode, pass code, pin, otp, tan, mtan, one time password,
     one time pin, one time code, one time passcode, temporary password, meeting password,
     verification number, security number, key safe, keysafe, lockbox, lock box, keypad,
     combination, license key, licence key, product key, activation key, recovery key,
@@ -36,19 +48,20 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
     vorgangsnummer, bestelnummer, ordernummer, boekingsnummer, reserveringsnummer`),
   subject: parseList(`
     order, booking, reservation, res, itinerary, trip, ticket, invoice, receipt, transaction,
-    txn, payment, transfer, claim, case, policy, application, request, incident, cancellation,
-    return, refund, credit, voucher, coupon, promo, discount, gift card, gift certificate,
-    registration, appointment, quote, repair, job, service request, work order, complaint,
-    enquiry, inquiry, pickup, pick up, collection, prescription, rx, permit, citation, rental,
-    authorization, authorisation, approval, submission, enrollment, purchase, donation, file,
-    verification, security, access, sign in, log in, login, authentication, activation,
-    recovery, backup, reset, door, entry, locker, referral, invite, redemption,
-    group, building, commande, réservation, dossier, pedido, reserva, ordine, prenotazione,
-    bestellung, buchung`),
+    txn, claim, case, policy, application, request, incident, voucher, coupon, promo, gift card,
+    gift certificate, service request, work order, complaint, citation, rx, pcn, permit, commande,
+    réservation, dossier, pedido, reserva, ordine, prenotazione, bestellung, buchung`),
+  qualifier: parseList(`
+    payment, transfer, cancellation, return, refund, credit, discount, offer, registration,
+    appointment, quote, repair, job, enquiry, inquiry, pickup, pick up, collection, delivery,
+    prescription, rental, authorization, authorisation, approval, submission, enrollment,
+    purchase, donation, file, verification, security, access, sign in, log in, login,
+    authentication, activation, recovery, backup, reset, door, entry, locker, referral, invite,
+    redemption, group, building, ride, report, visit, gift, unlock, check in, trace, pass, fine, notice, contract, agreement, bill, po, sale, deal, service, exchange, replacement, warranty, dispute, payout, remittance, tour, hire, cruise, event, attendee, exam, token`),
   tracking: parseList(`
     tracking, tracking code, tracking ref, tracking reference, track, parcel, package,
     shipment, consignment, waybill, air waybill, airway bill, awb, article number, article id,
-    parcel code, parcel reference, sendungsnummer, paketnummer, suivi, colis, seguimiento,
+    parcel reference, purolator pin, tracking pin, sendungsnummer, paketnummer, suivi, colis, seguimiento,
     rastreo, rastreio, spedizione`),
   phone: parseList(`
     phone, telephone, tel, ph, mobile, mob, cell, call, calling, dial, ring, text, txt, sms,
@@ -59,7 +72,7 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
   other: [
     ...NON_CODE_QUALIFIERS.map(qualifier => `${qualifier} code`),
     ...parseList(`
-      code postal, código postal, account, acct, a/c, card, member, membership, loyalty,
+      dropped pin, fare basis, code postal, código postal, account, acct, a/c, card, member, membership, loyalty,
       rewards, mileage, frequent flyer, skymiles, mileageplus, aadvantage, customer, employee,
       student, patient, passport, license, licence, company, charity, routing, iban, bsb, abn,
       acn, ein, ssn, tin, vat, gst, gstin, tax, nhs, npi, mrn, medicare, omb, mls, isbn, issn,
@@ -68,8 +81,8 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
       uid, user, device, session, process, port, timestamp, flight, train, bus, route, seat,
       gate, room, terminal, platform, store, merchant, register, auth, auth code, approval code,
       aid, mid, tid, tc, lot, batch, meter, reading, odometer, postcode, zip, date, total,
-      subtotal, amount, balance, price, cost, salary, volume, score, points, steps, views,
+      subtotal, amount, balance, price, cost, salary, volume, vol, market cap, exit, junction, stop, score, points, steps, views,
       followers, population, rank, size, qty, quantity, range, ending, ending in, ending with,
-      ends in, last 4, last four, wps pin, ssid, network, username, bag tag, patent`),
+      ends in, last 4, last four, wps pin, ssid, network, username, password, bag tag, patent`),
   ],
 };

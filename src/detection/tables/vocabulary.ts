@@ -44,27 +44,3 @@ export const FUNCTION_WORDS = parseSet(`
   should, will, can, has, have, my, your, our, this, that, it, you, we, i, ask, see, please,
   per, min, mins, minute, minutes, hour, hours, day, days, week, mile, miles, km, am, pm,
   new, more, other, stops, stop, blocks, lanes`);
-
-/** Words that show what a screen is about, for values that have no label. */
-export const TOPIC_WORDS = {
-  booking: parseList(`
-    booking, booked, reservation, reserved, confirmed, confirmation, itinerary, boarding,
-    ticket, tickets, voucher, coupon, promo, redeem, checkout, verify, verification, code, pickup`),
-  shipping: parseList(`
-    tracking, track, shipped, shipment, shipping, parcel, package, delivery, delivered, courier,
-    transit, dispatched, consignment, sendung, paket, colis`),
-  commerce: parseList(`
-    receipt, subtotal, cashier, barcode, upc, ean, isbn, sku, total, balance, bank, statement,
-    transactions, invoice, calculator, score, nutrition, imei, serial`),
-  technical: parseList(`
-    model, specs, specifications, cart, compare, stock, reviews, warranty, inch, processor,
-    firmware, version, build, commit, const, error, bluetooth, devices, printer, driver, hex,
-    rgb, color, colour, palette, plate, lecture, semester, level, score, player, leaderboard,
-    followers, views, watchlist, chemistry, formula, departures, arrivals, sku, captcha`),
-  media: parseList(`
-    episode, episodes, season, trailer, cast, playlist, album, lyrics, shuffle, imdb, movie,
-    movies, film, films, resume, watchlist, songs, chapter, novel, paperback, standings`),
-  wifi: parseList(`
-    wifi, fi, wlan, ssid, hotspot, wireless, wpa, router, network, internet, réseau, netzwerk`),
-  meeting: parseList('meeting, webinar, zoom'),
-};

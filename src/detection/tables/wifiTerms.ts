@@ -11,7 +11,7 @@ export const PASSWORD_TERMS = parseList(`
   password, passphrase, passcode, pass, pwd, pw, p/w, psk, security key, pre shared key,
   passwort, kennwort, netzwerkschlüssel, mot de passe, contraseña, clave, senha, wachtwoord`);
 
-/** Labels of a password directly after one of `WIFI_NAMES`, or on a line of their own. */
+/** Labels of a password only directly after one of `WIFI_NAMES`. */
 export const KEY_TERMS = parseList('key, code, schlüssel');
 
 /** Words before a password label that show it belongs to something else. */
@@ -21,4 +21,4 @@ export const OTHER_PASSWORD_OWNERS = parseList(`
 
 export const NETWORK_TERMS = parseList(`
   network name, wi fi name, wifi name, wireless name, hotspot name, network, ssid, name,
-  connect to, join, réseau, netzwerk, red, wi fi, wifi, wlan`);
+  connect to, join, wlan name, réseau, netzwerk`);

@@ -15,8 +15,8 @@ const MIXED_GROUPS = [
 ].join('|');
 const HAS_DIGIT_OR_CAPITALS = '(?=[A-Za-z_-]{0,24}\\d|[A-Z][A-Z-]{3})';
 const PART = `[${LETTERS}\\d]+`;
-// A hyphen before a lower-case word is punctuation, as in `482913-do not share`.
-const JOINER = `(?:[-/_](?![a-z]+\\b(?!-))|[.,:](?=\\d)(?<=\\d.))`;
+// A hyphen before lower-case words is punctuation, as in `482913-do not share`.
+const JOINER = `(?:[-/_](?![a-z']+ [a-z])|[.,:](?=\\d)(?<=\\d.))`;
 
 const TOKEN = new RegExp(
   `\\b${HAS_DIGIT_OR_CAPITALS}(?:(?:${DIGIT_GROUPS}|${MIXED_GROUPS})${GROUP_END}|${PART}(?:${JOINER}${PART}){0,12})`,

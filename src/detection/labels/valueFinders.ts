@@ -1,0 +1,224 @@
+import { isFlightNumber } from '../evidence/codeShapes';
+import { LINKING_WORDS } from '../tables/vocabulary';
+import {
+  createSpan,
+  getLinePrefix,
+  getLineSuffix,
+  isAloneOnLine,
+} from '../text/spans';
+import { LETTERS } from '../text/words';
+import type { Label, Token } from '../types';
+import { acceptsAdjacentValue, acceptsRemoteValue } from './acceptsValue';
+
+/** A label and the tokens around it that have no label yet, nearest first. */
+export interface Neighborhood {
+  text: string;
+  label: Label;
+  nextTokens: Token[];
+  previousTokens: Token[];
+}
+
+export type ValueFinder = (neighborhood: Neighborhood) => Token | undefined;
+
+const MAX_LINKING_LENGTH = 32;
+const MAX_STACKED_HEADING_COUNT = 4;
+const GAP_WORD = new RegExp(`[${LETTERS}\\d][${LETTERS}\\d']*`, 'g');
+const PARENTHESIZED = /\([^()\n]*\)/g;
+const CLAUSE_BREAK = /[,;!?]|[a-z]\. /;
+const SENTENCE_BREAK = /[.!?]\s/;
+const SUBJECT_GAP = /^(?: is)?[ :#(-]*$/;
+const PREFIXED_GAP = /^[ .:#\n]+([A-Z]{2,3} )$/;
+const ABBREVIATED_LABEL = /\b(?:no|nr|ref|tel|conf)$/i;
+const PROSE = /[!?]|[a-z]{3}\.$|\b[a-z]+ [a-z]+ [a-z]+\b/;
+const COPULA = '(?:is|est(?: le)?|es|é|è|ist|lautet|är|er|adalah)';
+const INTRODUCTION = new RegExp(
+  `(?:\\s(?:${COPULA}|use|enter)|[:是为為は])[\\s:'"[]*$`,
+  'i',
+);
+const OTHER_FIELD = /\n\S+(?: \S+){0,2}: ?$/;
+const LABEL_FOLLOWS = new RegExp(
+  `^['"]?\\s(?:${COPULA}|as|-)\\s(?:[^.!?\\d]|\\d[A-Z-]){0,50}$|^ ?[是が]`,
+  'i',
+);
+const REQUEST_BEFORE = /\b(?:use|enter|type|input)[ :]+$/i;
+/** `code` as a verb or a mass noun: `learn to code`, `clean code`. */
+const DETERMINER_BEFORE =
+  /(?:^|\b(?:your|the|this|a|following|digit|enter|votre|le|ton|uw|je|dein|ihr)\b.{0,24})$/i;
+
+function isCodeLabel(label: Label): boolean {
+  return label.role === 'secret' || label.role === 'reference';
+}
+
+function isIdentifierLabel(label: Label): boolean {
+  return isCodeLabel(label) || label.role === 'tracking';
+}
+
+function getGap(text: string, label: Label, token: Token): string {
+  return text.slice(label.endIndex, token.startIndex);
+}
+
+/** True when `gap` holds only punctuation, a parenthesized note and linking words. */
+function isLinking(gap: string): boolean {
+  if (gap.length > MAX_LINKING_LENGTH) {
+    return false;
+  }
+  const bareGap = gap.replace(PARENTHESIZED, '').toLowerCase();
+  return (
+    !CLAUSE_BREAK.test(bareGap) &&
+    (bareGap.match(GAP_WORD) ?? []).every(word => LINKING_WORDS.has(word))
+  );
+}
+
+/** `Booking ref: K7QX2M` */
+export function findAdjacentValue({
+  text,
+  label,
+  nextTokens: [token],
+}: Neighborhood): Token | undefined {
+  if (!token) {
+    return undefined;
+  }
+  const gap = getGap(text, label, token);
+  const isAdjacent =
+    label.role === 'subject'
+      ? SUBJECT_GAP.test(gap)
+      : !gap.includes('\n') && isLinking(gap);
+  return isAdjacent && acceptsAdjacentValue(text, label, token)
+    ? token
+    : undefined;
+}
+
+/** `Order ref ARG 482193746`, where the value starts with a short word in capitals. */
+export function findPrefixedValue({
+  text,
+  label,
+  nextTokens: [token],
+}: Neighborhood): Token | undefined {
+  const prefix = token && PREFIXED_GAP.exec(getGap(text, label, token))?.[1];
+  if (
+    !prefix ||
+    (label.role !== 'reference' && label.role !== 'tracking') ||
+    !/^\d{3}/.test(token.text)
+  ) {
+    return undefined;
+  }
+  const value = createSpan(
+    prefix + token.text,
+    token.startIndex - prefix.length,
+  );
+  return acceptsAdjacentValue(text, label, token) ? value : undefined;
+}
+
+/** `482913 is your sign-in code` */
+export function findPrecedingValue({
+  text,
+  label,
+  previousTokens,
+}: Neighborhood): Token | undefined {
+  if (!isIdentifierLabel(label)) {
+    return undefined;
+  }
+  return previousTokens.find(
+    token =>
+      LABEL_FOLLOWS.test(text.slice(token.endIndex, label.startIndex)) &&
+      /\d/.test(token.text) &&
+      acceptsRemoteValue(text, label, token),
+  );
+}
+
+/** `Booking ref` above `K7QX2M` */
+export function findNextLineValue({
+  text,
+  label,
+  nextTokens: [token],
+}: Neighborhood): Token | undefined {
+  if (!token) {
+    return undefined;
+  }
+  const gap = getGap(text, label, token);
+  const endsSentence =
+    gap.startsWith('.') && !ABBREVIATED_LABEL.test(label.text);
+  if (gap.split('\n').length !== 2 || endsSentence || !isLinking(gap)) {
+    return undefined;
+  }
+  const isHeading = getLinePrefix(text, label).split(' ').length <= 2;
+  const isAlone = isAloneOnLine(text, token);
+  const isPlausible = isIdentifierLabel(label)
+    ? isAlone || !isFlightNumber(token.text)
+    : isHeading && (isAlone || label.role !== 'subject');
+  return isPlausible && acceptsRemoteValue(text, label, token)
+    ? token
+    : undefined;
+}
+
+/** Headings side by side or stacked, followed by their values in the same order. */
+export function findColumnValue({
+  text,
+  label,
+  nextTokens,
+}: Neighborhood): Token | undefined {
+  const headingLine =
+    getLinePrefix(text, label) + label.text + getLineSuffix(text, label);
+  if (
+    label.role === 'subject' ||
+    /[\d,]/.test(headingLine) ||
+    PROSE.test(headingLine)
+  ) {
+    return undefined;
+  }
+  const needsIdentifier = isIdentifierLabel(label);
+  return nextTokens.find(token => {
+    const linesBelow = getGap(text, label, token).split('\n').slice(1);
+    const isInValueRow =
+      linesBelow.length === 1
+        ? headingLine !== label.text && !isAloneOnLine(text, token)
+        : needsIdentifier &&
+          linesBelow.length > 1 &&
+          linesBelow.length <= MAX_STACKED_HEADING_COUNT + 1 &&
+          isAloneOnLine(text, token);
+    return (
+      isInValueRow &&
+      !linesBelow.some(line => PROSE.test(line)) &&
+      !(needsIdentifier && isFlightNumber(token.text)) &&
+      acceptsRemoteValue(text, label, token)
+    );
+  });
+}
+
+/** `The OTP for your purchase at Booknook is 905162`, or the value on a line of its own. */
+export function findSentenceValue({
+  text,
+  label,
+  nextTokens,
+  previousTokens,
+}: Neighborhood): Token | undefined {
+  if (
+    !isIdentifierLabel(label) ||
+    (label.text.toLowerCase() === 'code' &&
+      !DETERMINER_BEFORE.test(getLinePrefix(text, label)))
+  ) {
+    return undefined;
+  }
+  const isSecret = label.role === 'secret';
+  const isIntroduced = (token: Token) => {
+    const gap = getGap(text, label, token);
+    if (
+      isAloneOnLine(text, token) &&
+      !/[a-z]/.test(token.text) &&
+      (isSecret || gap.split('\n').length === 2)
+    ) {
+      return true;
+    }
+    return (
+      INTRODUCTION.test(gap) &&
+      !OTHER_FIELD.test(gap) &&
+      (isSecret || !SENTENCE_BREAK.test(gap))
+    );
+  };
+  const isRequested = (token: Token) =>
+    REQUEST_BEFORE.test(getLinePrefix(text, token));
+  return [
+    ...nextTokens.filter(isIntroduced),
+    ...previousTokens.filter(isRequested),
+  ].find(token => acceptsRemoteValue(text, label, token));
+}
