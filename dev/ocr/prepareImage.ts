@@ -1,4 +1,5 @@
-import { removeBackground, type GrayscaleImage } from './removeBackground';
+import type { GrayscaleImage } from './GrayscaleImage';
+import { removeBackground } from './removeBackground';
 
 /** Narrower images are enlarged to this width, at which Tesseract reads body text best. */
 const TARGET_WIDTH = 1170;

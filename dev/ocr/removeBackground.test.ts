@@ -37,3 +37,18 @@ test('removes a dark button and keeps its label', () => {
     processRows(['      ', ' #### ', ' #  # ', ' #### ', '      ']),
   ).toEqual(['      ', '      ', '  ##  ', '      ', '      ']);
 });
+
+test('erases a textured photo', () => {
+  const width = 128;
+  const texture = Uint8ClampedArray.from(
+    { length: width * width },
+    (_, index) => (index * 37) % 251,
+  );
+
+  const { pixels } = removeBackground(
+    { pixels: texture, width },
+    MIN_BACKGROUND_AREA,
+  );
+
+  expect(new Set(pixels)).toEqual(new Set([255]));
+});

@@ -1,72 +1,55 @@
-/** Adjacent pixels within this luminance difference belong to one region. */
-const MAX_REGION_STEP = 2;
+import { createTextureTest } from './createTextureTest';
+import { findBackgroundPixels } from './findBackgroundPixels';
+import type { GrayscaleImage } from './GrayscaleImage';
 
 /** Raises grey secondary text above Tesseract's global threshold. */
 const CONTRAST_GAIN = 1.5;
 
-export interface GrayscaleImage {
-  /** One luminance byte per pixel, row by row. */
-  pixels: Uint8ClampedArray;
-  width: number;
-}
+/** An antialiased edge is within this many pixels of both of its backgrounds. */
+const EDGE_DISTANCE = 3;
+const MIN_EDGE_CONTRAST = 40;
 
-/** Flags the pixels of every smooth region of at least `minArea` pixels. */
-function findBackgroundPixels(
-  { pixels, width }: GrayscaleImage,
-  minArea: number,
-): Uint8Array {
-  const isBackground = new Uint8Array(pixels.length);
-  const isVisited = new Uint8Array(pixels.length);
-  const region = new Uint32Array(pixels.length);
-  let regionSize = 0;
-
-  function visitPixel(index: number, neighborLuminance: number): void {
-    if (
-      isVisited[index] === 0 &&
-      Math.abs(pixels[index]! - neighborLuminance) <= MAX_REGION_STEP
-    ) {
-      isVisited[index] = 1;
-      region[regionSize++] = index;
-    }
-  }
-
-  for (let seedIndex = 0; seedIndex < pixels.length; seedIndex++) {
-    regionSize = 0;
-    visitPixel(seedIndex, pixels[seedIndex]!);
-    for (let cursor = 0; cursor < regionSize; cursor++) {
-      const index = region[cursor]!;
-      const luminance = pixels[index]!;
-      visitPixel(Math.max(index - 1, 0), luminance);
-      visitPixel(Math.min(index + 1, pixels.length - 1), luminance);
-      visitPixel(Math.max(index - width, 0), luminance);
-      visitPixel(Math.min(index + width, pixels.length - 1), luminance);
-    }
-    if (regionSize >= minArea) {
-      region.subarray(0, regionSize).forEach(index => {
-        isBackground[index] = 1;
-      });
-    }
-  }
-  return isBackground;
-}
+const WHITE = 255;
 
 /**
  * Returns dark text on white. Tesseract applies one threshold to a whole image,
  * so it loses text when a screen mixes headers, cards and buttons of different
  * colours. Here each pixel is compared with the nearest background on its left.
+ * Outlines and textured photos are erased, as Tesseract reads both as glyphs.
  * `minBackgroundArea` must exceed the area of the largest glyph, in pixels.
  */
 export function removeBackground(
   image: GrayscaleImage,
   minBackgroundArea: number,
 ): GrayscaleImage {
+  const { pixels, width } = image;
   const isBackground = findBackgroundPixels(image, minBackgroundArea);
-  let backgroundLuminance = 0;
-  const pixels = image.pixels.map((luminance, index) => {
-    if (isBackground[index] || index % image.width === 0) {
+  const isTexture = createTextureTest(image);
+
+  function isBetweenBackgrounds(index: number, stride: number): boolean {
+    const before = index - EDGE_DISTANCE * stride;
+    const after = index + EDGE_DISTANCE * stride;
+    return (
+      isBackground[before] === 1 &&
+      isBackground[after] === 1 &&
+      Math.abs(pixels[before]! - pixels[after]!) >= MIN_EDGE_CONTRAST
+    );
+  }
+
+  let backgroundLuminance = WHITE;
+  const textPixels = pixels.map((luminance, index) => {
+    if (isBackground[index] || index % width === 0) {
       backgroundLuminance = luminance;
+      return WHITE;
     }
-    return 255 - CONTRAST_GAIN * Math.abs(luminance - backgroundLuminance);
+    if (
+      isTexture(index) ||
+      isBetweenBackgrounds(index, 1) ||
+      isBetweenBackgrounds(index, width)
+    ) {
+      return WHITE;
+    }
+    return WHITE - CONTRAST_GAIN * Math.abs(luminance - backgroundLuminance);
   });
-  return { pixels, width: image.width };
+  return { pixels: textPixels, width };
 }

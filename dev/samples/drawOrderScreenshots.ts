@@ -17,7 +17,7 @@ async function drawOrderScreenshot(orderNumber: number) {
 
   context.font = TITLE_FONT;
   context.fillStyle = 'white';
-  context.fillText(`${name} is ready`, 36, 200);
+  context.fillText(`Ready: ${name}`, 36, 200);
 
   context.font = BODY_FONT;
   context.fillStyle = '#162033';

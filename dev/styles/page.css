@@ -41,6 +41,8 @@
 body {
   margin: 0;
   -webkit-font-smoothing: antialiased;
+  /* Hinting would round glyph widths, which a phone does not do. */
+  text-rendering: geometricPrecision;
 }
 
 .preview {

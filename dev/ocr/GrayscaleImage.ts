@@ -1,0 +1,5 @@
+export interface GrayscaleImage {
+  /** One luminance byte per pixel, row by row. */
+  pixels: Uint8ClampedArray;
+  width: number;
+}
