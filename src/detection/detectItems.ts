@@ -1,10 +1,8 @@
 import type { Detection } from '../types/detection';
 import { analyzeScreen } from './analyzeScreen';
 import { detectAddresses } from './detectors/detectAddresses';
-import {
-  detectLabeledCodes,
-  detectUnlabeledCodes,
-} from './detectors/detectCodes';
+import { detectLabeledCodes } from './detectors/detectLabeledCodes';
+import { detectUnlabeledCodes } from './detectors/detectUnlabeledCodes';
 import { detectEmails } from './detectors/detectEmails';
 import { detectPhones } from './detectors/detectPhones';
 import { detectTrackingNumbers } from './detectors/detectTrackingNumbers';

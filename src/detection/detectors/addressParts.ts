@@ -32,7 +32,7 @@ const UNIT_NUMBER = '(?:[A-Z]?\\d{1,5}[A-Z]?(?:-[A-Z\\d]{1,4})?|[A-Z])';
 const UNIT = `(?:${createAlternation(
   UNIT_WORDS,
 )}\\.? ?#?${UNIT_NUMBER}|# ?${UNIT_NUMBER}|(?:\\d{1,3}(?:st|nd|rd|th)|ground|first|second|third) (?:floor|fl))`;
-const BUILDING = `(?:[A-Z][a-z']+ ){1,2}${createAlternation(BUILDING_WORDS)}`;
+const BUILDING = `(?:[A-Z][a-z']+ ){1,3}${createAlternation(BUILDING_WORDS)}`;
 
 const ROUTE_NUMBER_AFTER = new RegExp(
   `(?<=highway|hwy|route|(?:county|state|ranch) (?:road|rd)) \\d{1,4}${END}`,

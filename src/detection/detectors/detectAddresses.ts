@@ -39,6 +39,7 @@ const WRAPPED_STREET_NAME = new RegExp(
 );
 const LOWER_CASE_STREET_NAME =
   /(?:[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|blvd|crescent|terrace)\b/y;
+const QUADRANT_STREET = /^(?:[NS][EW]?|[EW])\.? \w{3}/;
 const PO_BOX = /\b(?:G?P\.? ?O\.? ?Box|Locked Bag) \d{1,6}\b/gi;
 const NUMBER_AFTER_STREET = / \d{1,4}[a-z]?(?=(?:,? |,?\n)\d{3})/g;
 const STREET_BEFORE_NUMBER = new RegExp(
@@ -49,7 +50,11 @@ const STREET_BEFORE_NUMBER = new RegExp(
 const UK_POSTCODE = /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/g;
 const STREET_WITHOUT_NUMBER =
   /(?:[A-Z][a-z']+ ){1,2}(?:Street|St|Road|Rd|Lane|Avenue|Drive|Way|Square|Place|Close)\b/g;
-const PREPOSITION_BEFORE = /\b(?:at|to|is|it's|its|address:?) $/i;
+const PREPOSITION_BEFORE = /\b(?:at|to|on|is|it's|its|address:?) $/i;
+
+function followsPreposition(text: string, span: Span): boolean {
+  return PREPOSITION_BEFORE.test(getTextBefore(text, span.startIndex, 10));
+}
 
 function foldWord(word: string): string {
   return word.replace('.', '').toLowerCase();
@@ -105,13 +110,13 @@ function isPhrase(words: string[]): boolean {
 }
 
 function readStreetName(text: string, houseNumber: TextSpan): string {
-  const { startIndex, endIndex } = houseNumber;
+  const { endIndex } = houseNumber;
   const name = matchAt(text, endIndex, STREET_NAME);
   if (name === '') {
     const lowerCaseName = matchAt(text, endIndex, LOWER_CASE_STREET_NAME);
     return lowerCaseName !== '' &&
       !lowerCaseName.includes('the ') &&
-      PREPOSITION_BEFORE.test(getTextBefore(text, startIndex, 10))
+      followsPreposition(text, houseNumber)
       ? lowerCaseName
       : '';
   }
@@ -144,7 +149,7 @@ function findEndAfterHouseNumber(
     );
     const isTitleOrPhrase =
       isPhrase(name.slice(0, typedLength).split(/\s/)) ||
-      screen.topics.has('media') ||
+      (screen.topics.has('media') && !followsPreposition(text, houseNumber)) ||
       screen.labeledTokens.get(houseNumber.startIndex)?.label.role === 'other';
     if (hasLocality || !isTitleOrPhrase) {
       return endIndex;
@@ -166,7 +171,9 @@ function findEndAfterHouseNumber(
     nameEndIndex,
     readTown,
   );
-  return hasLocality ? endIndex : undefined;
+  const isSpokenAddress =
+    followsPreposition(text, houseNumber) && QUADRANT_STREET.test(name);
+  return hasLocality || isSpokenAddress ? endIndex : undefined;
 }
 
 /** `Flat 2, 18 Park Row, Leeds LS1 5JA` */
@@ -233,8 +240,8 @@ function findUnnumberedAddresses(text: string): Span[] {
 export function detectAddresses(screen: Screen): Candidate[] {
   const { text } = screen;
   return [
-    ...findNumberedAddresses(screen),
     ...findPostOfficeBoxes(text),
+    ...findNumberedAddresses(screen),
     ...findStreetFirstAddresses(text),
     ...findUnnumberedAddresses(text),
   ].map(({ startIndex, endIndex }) => ({

@@ -28,7 +28,7 @@ const NATIONAL_FORMATS = [
   /^0[1-9](?:[ .]\d\d){4}$/, // France
   /^07\d{9}$|^04\d{8}$/, // UK and Australian mobiles
   /^1[38]00[ -]\d{3}[ -]\d{3,4}$/, // Australian and Indian service numbers
-  /^00[1-9]\d{0,2}(?:[ -]\d{1,5}){2,5}$/, // international call prefix
+  /^00[1-9]\d{0,2}(?: \d{1,5}){2,5}$/, // international call prefix
 ];
 const LOCAL_NUMBER = /^[2-9]\d\d-\d{4}$/;
 const KNOWN_NON_PHONES = [

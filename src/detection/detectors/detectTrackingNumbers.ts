@@ -6,7 +6,12 @@ import {
   DISTINCTIVE_FORMATS,
 } from '../tables/carriers';
 import type { TrackingFormat } from '../tables/carriers';
-import { findSpans, getLinePrefix, isAloneOnLine } from '../text/spans';
+import {
+  findSpans,
+  getLinePrefix,
+  getLineSuffix,
+  isAloneOnLine,
+} from '../text/spans';
 import { createAlternation, removeWhitespace } from '../text/words';
 import type { Candidate, Screen, TextSpan } from '../types';
 
@@ -14,6 +19,7 @@ const NUMBER = new RegExp(
   `\\b(?:${[
     '1[Zz](?: ?[A-Za-z\\d]){16}',
     '[A-Z]{2} ?\\d(?: ?\\d){8} ?[A-Z]{2}',
+    '9[1-6]\\d\\d(?:\\s\\d{4}){4}\\s\\d\\d(?!\\d)',
     '\\d{4}(?: \\d{4}){2,7}(?: \\d{1,3})?(?! \\d)',
     '(?=[A-Z]{0,7}\\d)[A-Z\\d]{10,34}',
   ].join('|')})\\b(?![-.,/:]\\d)`,
@@ -22,6 +28,8 @@ const NUMBER = new RegExp(
 const NUMBER_CONTINUATION_BEFORE =
   /(?:\+|\d[-.,/]|\b\d{3,4} |\b[A-Z]{2}\d\d (?:[A-Z]{4} )?)$/;
 const BASELINE_SHAPE = /^(?:\d{12}|\d{15}|\d{20}|\d{22})$/;
+const PREFIXED_SHAPE = /^[A-Z]{2,4}\d{12,20}(?:[A-Z]{2})?$/;
+const PRICE = /\d[.,]\d\d\b/;
 const CLOCK_TIMES = /^(?:(?:[01]\d|2[0-3])[0-5]\d ?){3,}$/;
 const CARRIER_NAME = new RegExp(
   `\\b${createAlternation(CARRIER_NAMES)}\\b(?<!\\w-ups)`,
@@ -72,7 +80,7 @@ function isUnlabeledTrackingNumber(
     return true;
   }
   if (!BASELINE_SHAPE.test(value)) {
-    return false;
+    return PREFIXED_SHAPE.test(value) && screen.topics.has('shipping');
   }
   if (namedCarrier || screen.topics.has('shipping')) {
     return true;
@@ -85,6 +93,7 @@ function isUnlabeledTrackingNumber(
   return (
     !isCardOrImei &&
     !isTimetable &&
+    !PRICE.test(getLineSuffix(text, span)) &&
     !/0{6}$/.test(value) &&
     !screen.topics.has('commerce') &&
     !screen.topics.has('technical')

@@ -68,33 +68,46 @@ function readPassword(
   );
 }
 
+function hasPasswordShape(value: string): boolean {
+  return (
+    value.length >= MIN_PASSWORD_LENGTH &&
+    value.length <= MAX_PASSWORD_LENGTH &&
+    !NOT_A_PASSWORD.test(value)
+  );
+}
+
+/** True for `required` and `ask at reception`. */
+function isMessage(value: string): boolean {
+  return value
+    .replace(/[.!?]$/, '')
+    .split(' ')
+    .some(word => FUNCTION_WORDS.has(word) || isInterfaceWord(word));
+}
+
+/** `isField` is true when a network name shows that the label is a field of a Wi-Fi card. */
 function isPassword(
   text: string,
   password: TextSpan,
   separator: string,
+  isField: boolean,
 ): boolean {
   const value = password.text;
-  const words = value.replace(/[.!?]$/, '').split(' ');
-  if (
-    value.length < MIN_PASSWORD_LENGTH ||
-    value.length > MAX_PASSWORD_LENGTH ||
-    NOT_A_PASSWORD.test(value) ||
-    words.some(word => FUNCTION_WORDS.has(word) || isInterfaceWord(word))
-  ) {
+  const isQuoted = text[password.startIndex - 1] === '"';
+  if (!hasPasswordShape(value) || (!isQuoted && isMessage(value))) {
     return false;
   }
-  if (/[:=]/.test(separator) || /\d/.test(value)) {
+  if (isQuoted || /[:=]/.test(separator) || /\d/.test(value)) {
     return true;
   }
   if (!PLAIN_WORD.test(value)) {
-    return words.length === 1;
+    return !value.includes(' ');
   }
   // Without a colon, a plain word could be the next word of a sentence or a button.
   const endsClause = !/^ [a-z]/i.test(getLineSuffix(text, password));
   return (
     endsClause &&
     value.length >= MIN_PLAIN_WORD_LENGTH &&
-    (COPULA.test(separator) || /^[a-z]/.test(value))
+    (isField || COPULA.test(separator) || /^[a-z]/.test(value))
   );
 }
 
@@ -133,7 +146,7 @@ function detectInColumns(
     label.endIndex + passwordIndex,
   );
   const networkName = values.slice(values.indexOf('\n'), passwordIndex).trim();
-  return isPassword(text, password, '\n')
+  return isPassword(text, password, '\n', true)
     ? createCandidate(password, networkName)
     : undefined;
 }
@@ -152,8 +165,10 @@ function detectAfterLabel(
     label.endIndex + separator.length,
     isInSentence,
   );
-  return separator !== '' && isPassword(text, password, separator)
-    ? createCandidate(password, findNetworkName(screen, label.startIndex))
+  const networkName = findNetworkName(screen, label.startIndex);
+  const isField = networkName !== null && separator === ' ';
+  return separator !== '' && isPassword(text, password, separator, isField)
+    ? createCandidate(password, networkName)
     : undefined;
 }
 

@@ -6,7 +6,7 @@ import {
   isPronounceable,
 } from '../evidence/codeShapes';
 import { isMeasurement, isQuantity, isYear } from '../evidence/quantities';
-import { getTextBefore, matchAt } from '../text/spans';
+import { getTextBefore, isAloneOnLine, matchAt } from '../text/spans';
 import { getDigits, removeWhitespace } from '../text/words';
 import type { Label, Token } from '../types';
 
@@ -14,11 +14,12 @@ const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 40;
 
 const MIN_TRACKING_LENGTH = 8;
-const MIN_TRACKING_DIGIT_COUNT = 4;
+const MIN_TRACKING_DIGIT_COUNT = 2;
 const RECORD_LOCATOR_LENGTH = 6;
 const CAPITAL_LETTERS = /^[A-Z][A-Z-]+$/;
 const PHONE_START_BEFORE = /(?:\+|\+\d{1,3} |\(\d{2,4}\) ?)$/;
 const STATE_BEFORE = /, [A-Z]{2,3} $/;
+const PLACEHOLDER = /^(?:[0 -]{6,}|[X -]+)$/;
 const ROUND_NUMBER = /^\d{1,3}00+$/;
 const USER_NAME = /^[A-Z]?[a-z]{3,}-?\d{1,2}$|[a-z]_/;
 const STREET_NAME_AFTER =
@@ -40,7 +41,11 @@ function hasIdentifierShape(text: string, label: Label, token: Token): boolean {
       ? length >= MIN_TRACKING_LENGTH &&
         getDigits(token.text).length >= MIN_TRACKING_DIGIT_COUNT
       : length >= MIN_CODE_LENGTH;
-  if (!isLongEnough || length > MAX_CODE_LENGTH) {
+  if (
+    !isLongEnough ||
+    PLACEHOLDER.test(token.text) ||
+    length > MAX_CODE_LENGTH
+  ) {
     return false;
   }
   return hasDigit(token)
@@ -71,10 +76,12 @@ export function acceptsRemoteValue(
   }
   const value = token.text;
   if (!hasDigit(token)) {
+    const isLocatorLine =
+      label.role === 'reference' && isAloneOnLine(text, token);
     return (
       (value.length > MIN_CODE_LENGTH && !isPronounceable(value)) ||
       (value.length === RECORD_LOCATOR_LENGTH &&
-        standsOutFromLabel(text, label))
+        (standsOutFromLabel(text, label) || isLocatorLine))
     );
   }
   const isWeakSubjectValue = ROUND_NUMBER.test(value) || isFlightNumber(value);

@@ -13,6 +13,9 @@ import type { Neighborhood, ValueFinder } from './valueFinders';
 const MAX_DISTANCE = 180;
 const NEXT_TOKEN_COUNT = 8;
 const PREVIOUS_TOKEN_COUNT = 3;
+const MAX_LIST_LENGTH = 16;
+const PLURAL_LABEL = /(?:codes|numbers)$/i;
+const LIST_SEPARATOR = /^,?(?: and)?\s$/;
 
 /** Stronger evidence comes first, so a remote label cannot take the value of an adjacent one. */
 const FINDER_PASSES: ValueFinder[][] = [
@@ -21,7 +24,31 @@ const FINDER_PASSES: ValueFinder[][] = [
   [findSentenceValue],
 ];
 
-/** Pairs each label with at most one token, and returns the pairs by the token's `startIndex`. */
+/** `firstToken` and the tokens of the same length that directly follow it. */
+function readList(text: string, tokens: Token[], firstToken: Token): Token[] {
+  const nextIndex = findPartitionIndex(
+    tokens,
+    token => token.startIndex < firstToken.endIndex,
+  );
+  const list = [firstToken];
+  let { endIndex } = firstToken;
+  for (const token of tokens.slice(
+    nextIndex,
+    nextIndex + MAX_LIST_LENGTH - 1,
+  )) {
+    if (
+      token.text.length !== firstToken.text.length ||
+      !LIST_SEPARATOR.test(text.slice(endIndex, token.startIndex))
+    ) {
+      break;
+    }
+    list.push(token);
+    endIndex = token.endIndex;
+  }
+  return list;
+}
+
+/** Pairs each label with its value, and returns the pairs by the token's `startIndex`. */
 export function bindLabels(
   text: string,
   labels: Label[],
@@ -55,13 +82,12 @@ export function bindLabels(
     for (const findValue of finders) {
       const token = findValue(neighborhood);
       if (token) {
-        const { startIndex, endIndex } = token;
-        labeledTokens.set(startIndex, {
-          text: token.text,
-          startIndex,
-          endIndex,
-          label,
-        });
+        const values = PLURAL_LABEL.test(label.text)
+          ? readList(text, tokens, token)
+          : [token];
+        values.forEach(value =>
+          labeledTokens.set(value.startIndex, { ...value, label }),
+        );
         return true;
       }
     }

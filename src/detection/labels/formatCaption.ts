@@ -1,6 +1,6 @@
 import { parseSet } from '../text/words';
 
-const ACRONYMS = parseSet('id, pin, otp, pnr, rma, tan, utr, rrn');
+const ACRONYMS = parseSet('id, pin, otp, pnr, rma, tan, utr, rrn, pcn, po');
 const EXPANSIONS = new Map([
   ['#', 'number'],
   ['no', 'number'],
@@ -11,6 +11,7 @@ const EXPANSIONS = new Map([
   ['res', 'reservation'],
   ['txn', 'transaction'],
   ['codes', 'code'],
+  ['numbers', 'number'],
 ]);
 
 /** Turns a label as written (`ORDER NO`, `Res#`) into a caption (`Order number`). */

@@ -1,9 +1,4 @@
-import {
-  SUFFIX_TERMS,
-  TERMS_BY_ROLE,
-  TOPIC_TERMS,
-  UNSPACED_TERMS,
-} from '../tables/labelTerms';
+import { SUFFIX_TERMS, TERMS_BY_ROLE, TOPIC_TERMS } from '../tables/labelTerms';
 import { findSpans } from '../text/spans';
 import { LETTERS } from '../text/words';
 import type { LabelRole, TextSpan, Topic } from '../types';
@@ -15,6 +10,11 @@ export interface Term {
   topic?: Topic;
 }
 
+const SPACED_SCRIPT = new RegExp(`^[${LETTERS}]`);
+/** Terms outside the Latin and Cyrillic scripts, where spaces may not separate words. */
+const UNSPACED_TERMS = Object.values(TERMS_BY_ROLE)
+  .flat()
+  .filter(term => !SPACED_SCRIPT.test(term));
 const WORD = new RegExp(
   [`[${LETTERS}]+`, '#', ...UNSPACED_TERMS].join('|'),
   'g',
@@ -28,7 +28,6 @@ function indexTermsByFirstWord(): Map<string, Term[]> {
   const terms: Term[] = [
     ...TOPIC_TERMS,
     ...SUFFIX_TERMS.map(text => ({ text, role: 'suffix' as const })),
-    ...UNSPACED_TERMS.map(text => ({ text, role: 'secret' as const })),
     ...Object.entries(TERMS_BY_ROLE).flatMap(([role, texts]) =>
       texts.map(text => ({ text, role: role as LabelRole })),
     ),

@@ -5,6 +5,7 @@ import {
   getLinePrefix,
   getLineSuffix,
   isAloneOnLine,
+  matchAt,
 } from '../text/spans';
 import { LETTERS } from '../text/words';
 import type { Label, Token } from '../types';
@@ -35,6 +36,10 @@ const INTRODUCTION = new RegExp(
   `(?:\\s(?:${COPULA}|use|enter)|[:是为為は])[\\s:'"[]*$`,
   'i',
 );
+const FEW_WORDS = new RegExp(
+  `^(?!.* (?:to|from|in) $)(?: [${LETTERS}]+){1,3} $`,
+);
+const DIGITS_ENDING_SENTENCE = /\d{4,8}(?:[.,]\s|\.?$)/y;
 const OTHER_FIELD = /\n\S+(?: \S+){0,2}: ?$/;
 const LABEL_FOLLOWS = new RegExp(
   `^['"]?\\s(?:${COPULA}|as|-)\\s(?:[^.!?\\d]|\\d[A-Z-]){0,50}$|^ ?[是が]`,
@@ -157,10 +162,12 @@ export function findColumnValue({
   label,
   nextTokens,
 }: Neighborhood): Token | undefined {
-  const headingLine =
-    getLinePrefix(text, label) + label.text + getLineSuffix(text, label);
+  const lineSuffix = getLineSuffix(text, label);
+  const headingLine = getLinePrefix(text, label) + label.text + lineSuffix;
+  const isWholeHeading = label.role === 'other' || !/^ [a-z]/.test(lineSuffix);
   if (
     label.role === 'subject' ||
+    !isWholeHeading ||
     /[\d,]/.test(headingLine) ||
     PROSE.test(headingLine)
   ) {
@@ -206,6 +213,13 @@ export function findSentenceValue({
       isAloneOnLine(text, token) &&
       !/[a-z]/.test(token.text) &&
       (isSecret || gap.split('\n').length === 2)
+    ) {
+      return true;
+    }
+    if (
+      isSecret &&
+      FEW_WORDS.test(gap) &&
+      matchAt(text, token.startIndex, DIGITS_ENDING_SENTENCE) !== ''
     ) {
       return true;
     }

@@ -28,7 +28,7 @@ export const COUNTED_WORDS = parseSet(`
   am, pm, min, mins, minute, minutes, hr, hour, hours, day, days, week, weeks, month, year, years,
   mi, mile, miles, km, ft, gb, tb, inch, pack, bed, bedroom, star, stars, stops, blocks, reps,
   sets, ways, things, reasons, tips, best, top, photos, reviews, results, items, people, guests,
-  the, on, in, at, to, of, for, from, and, or, by, via, near, off, jan, feb, mar, apr, jun, jul,
+  the, on, in, at, to, of, for, from, and, or, by, via, near, off, across, down, jan, feb, mar, apr, jun, jul,
   aug, sep, sept, oct, nov, dec`);
 
 /** Phrases that end in a street type but are not streets. */
@@ -46,7 +46,7 @@ export const UNIT_WORDS = parseList(`
   apartment, apt, suite, ste, unit, flat, floor, fl, level, shop, building, bldg, room, rm, lot`);
 
 export const BUILDING_WORDS = parseList(
-  'house, cottage, farm, lodge, barn, court, building, tower, mansions',
+  'house, cottage, farm, lodge, barn, court, building, tower, mansions, centre, hall',
 );
 
 export const US_STATE_CODES = parseList(`

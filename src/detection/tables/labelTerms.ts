@@ -7,11 +7,6 @@ import type { LabelRole, Topic } from '../types';
 export const SUFFIX_TERMS = parseList(`
   number, numbers, no, nr, num, nbr, id, #, nummer, numéro, número, numero`);
 
-/** Terms of scripts that have no spaces between words. All have the role `secret`. */
-export const UNSPACED_TERMS = parseList(`
-  验证码, 驗證碼, 校验码, 动态码, 取件码, 認証コード, 確認コード, 認証番号, 確認番号,
-  ワンタイムパスワード, 인증번호, 인증 번호, 인증코드, رمز, कोड, ओटीपी, รหัส`);
-
 /** Words that also extend a complete code label: `Confirmation code`, `PIN code`. */
 export const CODE_NOUNS = parseSet('code, ref, reference');
 
@@ -28,7 +23,7 @@ const NON_CODE_QUALIFIERS = parseList(`
   error, status, exit, fault, response, zip, postal, post, area, country, dialing, dialling,
   dress, qr, bar, source, sort, swift, bic, ifsc, bank, branch, tax, product, item, color,
   colour, hex, course, module, airport, currency, hs, hsn, version, plus, morse, penal,
-  billing, diagnosis, fare, model, style, vs, studio, of, biller, routing, time`);
+  billing, diagnosis, fare, model, style, vs, studio, of, biller, routing, time, stop, station, size, fabric, class, reason`);
 
 export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
   secret: parseList(`
@@ -39,13 +34,16 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
     setup key, código, codigo, codice, kod, kode, kodu, kodunuz, koodi, код, пароль, clave,
     bestätigungscode, sicherheitscode, verifizierungscode, anmeldecode, einmalcode,
     aktivierungscode, einmalpasswort, gutscheincode, rabattcode, abholcode, verificatiecode,
-    beveiligingscode, inlogcode, bevestigingscode, verifieringskod, engångskod, mã`),
+    beveiligingscode, inlogcode, bevestigingscode, verifieringskod, engångskod, mã,
+    验证码, 驗證碼, 校验码, 动态码, 取件码, 認証コード, 確認コード, 認証番号, ワンタイムパスワード,
+    인증번호, 인증 번호, 인증코드, رمز, कोड, ओटीपी, รหัส`),
   reference: parseList(`
     ref, reference, confirmation, conf, locator, record locator, pnr, rma, utr, rrn,
     gift card number, e ticket, eticket, meeting id, webinar id, conference id,
     référence, referencia, referência, localizador, riferimento, referenz, buchungsnummer,
     buchungscode, bestellnummer, auftragsnummer, rechnungsnummer, reservierungsnummer,
-    vorgangsnummer, bestelnummer, ordernummer, boekingsnummer, reserveringsnummer`),
+    vorgangsnummer, bestelnummer, ordernummer, boekingsnummer, reserveringsnummer,
+    予約番号, 注文番号, 確認番号, 订单号, 예약번호, 주문번호`),
   subject: parseList(`
     order, booking, reservation, res, itinerary, trip, ticket, invoice, receipt, transaction,
     txn, claim, case, policy, application, request, incident, voucher, coupon, promo, gift card,
@@ -62,7 +60,7 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
     tracking, tracking code, tracking ref, tracking reference, track, parcel, package,
     shipment, consignment, waybill, air waybill, airway bill, awb, article number, article id,
     parcel reference, purolator pin, tracking pin, sendungsnummer, paketnummer, suivi, colis, seguimiento,
-    rastreo, rastreio, spedizione`),
+    rastreo, rastreio, spedizione, 追跡番号, 运单号, 快递单号, 운송장번호`),
   phone: parseList(`
     phone, telephone, tel, ph, mobile, mob, cell, call, calling, dial, ring, text, txt, sms,
     whatsapp, fax, hotline, helpline, freephone, toll free, landline, contact, reach,

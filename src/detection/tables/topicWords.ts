@@ -24,7 +24,7 @@ export const TOPIC_WORDS: Record<Topic, string[]> = {
     version, build, commit, const, error, bluetooth, devices, networks, printer, hex, rgb, color,
     colors, colour, colours, palette, plate, lecture, semester, score, player, leaderboard,
     followers, views, watchlist, chemistry, molar, molecule, formula, departures, arrivals, sku, captcha, imei,
-    serial, gpu, cpu, ram, ssd, battery, camera, lens, tyre, tire, tyres, tires, engine`),
+    serial, gpu, cpu, ram, ssd, monitor, laptop, headphones, battery, camera, lens, tyre, tire, tyres, tires, engine`),
   media: parseList(`
     episode, episodes, season, trailer, cast, playlist, album, lyrics, shuffle, imdb, movie,
     movies, film, films, resume, watchlist, songs, novel, paperback, standings`),

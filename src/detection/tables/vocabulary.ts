@@ -3,7 +3,7 @@ import { parseList, parseSet } from '../text/words';
 /** Words that may stand between a label and its value: `code is`, `call us on`. */
 export const LINKING_WORDS = parseSet(`
   is, was, are, be, will, it, it's, s, now, here, below, follows, as, us, me, him, her, them,
-  on, at, est, es, é, è, ist, lautet, er, är, to, adalah, là`);
+  on, at, est, es, é, è, ist, lautet, er, är, to, adalah, anda, kamu, là`);
 
 /** Units and counted nouns, as a suffix (`512GB`) or as the next word (`2140 units`). */
 export const UNITS = parseSet(`
@@ -36,7 +36,8 @@ export const INTERFACE_WORDS = parseSet(`
   please, print, processing, protected, ready, received, redeem, remove, required, resend,
   review, saved, scan, search, select, send, sent, settings, share, shipped, shop, show, status,
   stop, submit, success, summary, thank, thanks, this, time, today, travel, type, unknown,
-  update, updated, valid, verified, verify, view, with, your, html, json, http, https`);
+  update, updated, valid, verified, verify, view, with, your, adults, agency, coupon, credit, dining, double, family, ground, infant, luxury,
+  nights, notice, number, online, origin, people, refund, single, source, ticket, window, html, json, http, https`);
 
 /** Words that mark a phrase as prose rather than a name or a value. */
 export const FUNCTION_WORDS = parseSet(`
