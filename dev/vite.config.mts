@@ -18,6 +18,8 @@ const workletsPlugin = createWorkletsPlugin();
 
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
+  // The browser tests' server can run beside `npm run dev`, so each has a cache.
+  cacheDir: `../node_modules/.vite/${mode}`,
   plugins: [workletsPlugin],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
@@ -38,6 +40,8 @@ export default defineConfig(({ mode }) => ({
   server: {
     // With `--host 0.0.0.0`, the browser's name for this machine is unknown.
     allowedHosts: true,
+    // Saving a file must not reload the page of a running test.
+    hmr: mode !== 'test',
     warmup: { clientFiles: ['./main.tsx'] },
   },
 }));

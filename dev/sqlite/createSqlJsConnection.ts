@@ -63,15 +63,24 @@ export function createSqlJsConnection(database: Database): SqlConnection {
 
     runTransaction: work =>
       enqueue(async () => {
+        let hasEnded = false;
+        const transaction: SqlExecutor = {
+          execute: (sql, parameters) =>
+            hasEnded
+              ? Promise.reject(new Error('The transaction has ended.'))
+              : executor.execute(sql, parameters),
+        };
         await executor.execute('BEGIN');
         try {
-          const result = await pTimeout(work(executor), TRANSACTION_TIMEOUT);
+          const result = await pTimeout(work(transaction), TRANSACTION_TIMEOUT);
           await executor.execute('COMMIT');
           return result;
         } catch (error) {
           // After SQLITE_FULL, SQLite has already rolled back and ROLLBACK fails.
           await Promise.allSettled([executor.execute('ROLLBACK')]);
           throw error;
+        } finally {
+          hasEnded = true;
         }
       }),
 
