@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-const MIN_REGULAR_WIDTH = 350;
+const MIN_REGULAR_WIDTH = 370;
 
 /** True on a small phone or at a large font scale, where side-by-side content must stack. */
 export function useIsNarrowLayout(): boolean {

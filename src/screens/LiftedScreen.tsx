@@ -7,6 +7,7 @@ import { TabLayout } from '../components/layout/TabLayout';
 import { CleanLinkIllustration } from '../components/lifted/CleanLinkIllustration';
 import { KindFilter } from '../components/lifted/KindFilter';
 import { LiftedRow } from '../components/lifted/LiftedRow';
+import { ReadingIndicator } from '../components/lifted/ReadingIndicator';
 import { SearchField } from '../components/ui/SearchField';
 import { StatusMessage } from '../components/ui/StatusMessage';
 import { useLiftedEntries } from '../hooks/useHistoryQueries';
@@ -44,7 +45,7 @@ export const LiftedScreen = () => {
   );
 
   return (
-    <TabLayout title="Lifted">
+    <TabLayout title="Lifted" status={<ReadingIndicator />}>
       <HistoryList
         query={query}
         filterKey={`${kind}:${searchText}`}

@@ -15,7 +15,7 @@ export const iconSizes = { sm: 14, md: 18, lg: 22, xl: 28 };
 export const MIN_TARGET_SIZE = 44;
 
 /** On tablets the content stays in one centred column of this width. */
-export const MAX_CONTENT_WIDTH = 640;
+export const MAX_CONTENT_WIDTH = 680;
 
 export const MOTION_DURATION_MS = 180;
 

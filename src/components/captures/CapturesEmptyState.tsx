@@ -8,6 +8,15 @@ import { ImportStatus } from './ImportStatus';
 import { PermissionCard } from './PermissionCard';
 import { ScreenshotsIllustration } from './ScreenshotsIllustration';
 
+function getEmptyMessage(autoImport: boolean, isLimited: boolean): string {
+  if (!autoImport) {
+    return 'Auto-import is off, so screenshots are read only when you ask.';
+  }
+  return isLimited
+    ? 'Select the ones to read, and their text will be here.'
+    : 'Take a screenshot, then come back. Its text will be here.';
+}
+
 export const CapturesEmptyState = () => {
   const photoAccess = useImportState('photoAccess');
   const [autoImport] = useSetting('autoImport');
@@ -23,11 +32,7 @@ export const CapturesEmptyState = () => {
         <StatusMessage
           illustration={<ScreenshotsIllustration />}
           title="No screenshots yet"
-          message={
-            autoImport
-              ? 'Take a screenshot, then come back. Its text will be here.'
-              : 'Auto-import is off, so screenshots are read only when you ask.'
-          }
+          message={getEmptyMessage(autoImport, photoAccess === 'limited')}
           action={
             autoImport ? undefined : { label: 'Import now', onPress: importNow }
           }

@@ -1,5 +1,6 @@
 import { useImportState } from '../../hooks/useImportState';
 import { useScreenshotActions } from '../../hooks/useScreenshotActions';
+import { IMPORT_BATCH_SIZE } from '../../usecases/screenshots/scanScreenshots';
 import { NoticeCard } from './NoticeCard';
 import { PhotoAccessNotice } from './PhotoAccessNotice';
 import { ReadingProgress } from './ReadingProgress';
@@ -30,7 +31,7 @@ export const ImportStatus = () => {
         <NoticeCard
           icon="albums-outline"
           title="Older screenshots"
-          message="They arrive in batches."
+          message={`They come ${IMPORT_BATCH_SIZE} at a time.`}
           actionLabel="More to import"
           onPress={importNow}
         />

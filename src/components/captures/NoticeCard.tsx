@@ -33,7 +33,7 @@ export const NoticeCard = ({
       <View style={styles.row}>
         <IconTile name={icon} color={color} shape="small" />
         <View style={styles.text}>
-          <AppText variant="label">{title}</AppText>
+          <AppText variant="captionStrong">{title}</AppText>
           <AppText variant="caption" color="mutedText">
             {message}
           </AppText>

@@ -14,7 +14,7 @@ const NOTICES = {
   },
   limited: {
     title: 'Only selected photos are visible',
-    message: 'New screenshots appear once you select them.',
+    message: 'Select new screenshots to read them.',
   },
 };
 

@@ -1,8 +1,13 @@
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { usePalette } from '../../context/AppearanceProvider';
 import { useZoomGesture } from '../../hooks/useZoomGesture';
+import { radii, spacing } from '../../theme/metrics';
 import type { Size } from '../../types/geometry';
+
+/** The space between the fitted image and its frame. */
+export const IMAGE_MARGIN = spacing.md;
 
 interface PinchImageProps {
   uri: string;
@@ -20,10 +25,15 @@ export const PinchImage = ({ uri, pixelSize, frame }: PinchImageProps) => {
     height: pixelSize.height / PixelRatio.get(),
   };
   const fitScale = Math.min(
-    frame.width / size.width,
-    frame.height / size.height,
+    (frame.width - 2 * IMAGE_MARGIN) / size.width,
+    (frame.height - 2 * IMAGE_MARGIN) / size.height,
   );
   const { gesture, zoomStyle } = useZoomGesture(size, frame, fitScale);
+  const outline = {
+    borderColor: usePalette().border,
+    borderWidth: 1 / fitScale,
+    borderRadius: radii.md / fitScale,
+  };
   const position = {
     left: (frame.width - size.width) / 2,
     top: (frame.height - size.height) / 2,
@@ -36,7 +46,7 @@ export const PinchImage = ({ uri, pixelSize, frame }: PinchImageProps) => {
           testID="zoomed-image"
           style={[styles.image, position, zoomStyle]}
         >
-          <Image source={{ uri }} alt="Screenshot" style={size} />
+          <Image source={{ uri }} alt="Screenshot" style={[size, outline]} />
         </Animated.View>
       </View>
     </GestureDetector>

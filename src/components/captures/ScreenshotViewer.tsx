@@ -8,9 +8,9 @@ import type { ColorPalette } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { PinchImage } from './PinchImage';
+import { IMAGE_MARGIN, PinchImage } from './PinchImage';
 
-const COLLAPSED_HEIGHT = 300;
+const COLLAPSED_HEIGHT = 312;
 
 /** The screenshot, in a short frame that expands to the image's full height. */
 export const ScreenshotViewer = ({ assetId }: { assetId: string }) => {
@@ -32,8 +32,9 @@ export const ScreenshotViewer = ({ assetId }: { assetId: string }) => {
   }
 
   const isLoaded = pixelSize !== 'loading' && width > 0;
+  const margins = 2 * IMAGE_MARGIN;
   const fullHeight = isLoaded
-    ? (width * pixelSize.height) / pixelSize.width
+    ? ((width - margins) * pixelSize.height) / pixelSize.width + margins
     : COLLAPSED_HEIGHT;
   const height = isExpanded
     ? fullHeight

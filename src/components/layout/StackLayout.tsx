@@ -57,5 +57,5 @@ export const StackLayout = ({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -10,10 +10,12 @@ import { ScreenFrame } from './ScreenFrame';
 
 interface TabLayoutProps {
   title: string;
+  /** Shown in the title bar, before the Settings button. */
+  status?: ReactNode;
   children: ReactNode;
 }
 
-export const TabLayout = ({ title, children }: TabLayoutProps) => {
+export const TabLayout = ({ title, status, children }: TabLayoutProps) => {
   const navigation = useNavigation();
   return (
     <ScreenFrame>
@@ -22,9 +24,11 @@ export const TabLayout = ({ title, children }: TabLayoutProps) => {
           role="heading"
           variant="largeTitle"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
         >
           {title}
         </AppText>
+        {status}
         <IconButton
           label="Settings"
           onPress={() => navigation.navigate('Settings')}
@@ -41,9 +45,10 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     paddingStart: spacing.lg + spacing.xs,
     paddingEnd: spacing.md,
     paddingVertical: spacing.sm,
   },
+  title: { flex: 1 },
 });

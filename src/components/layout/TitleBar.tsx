@@ -33,7 +33,7 @@ export const TitleBar = ({ title, actions }: TitleBarProps) => {
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, !!actions && styles.actions]}>{actions}</View>
     </View>
   );
 };
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  side: { flexDirection: 'row', width: 2 * MIN_TARGET_SIZE },
-  actions: { justifyContent: 'flex-end' },
-  title: { flex: 1, textAlign: 'center' },
+  side: { flex: 1, flexDirection: 'row', minWidth: MIN_TARGET_SIZE },
+  actions: { justifyContent: 'flex-end', minWidth: 2 * MIN_TARGET_SIZE },
+  title: { flexShrink: 1 },
 });

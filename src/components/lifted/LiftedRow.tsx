@@ -60,11 +60,17 @@ const LiftedRowView = ({ entry, onOpen, ...position }: LiftedRowProps) => {
             >
               <AppText
                 variant={isLarge ? 'value' : 'longValue'}
-                numberOfLines={isUrl ? 1 : undefined}
+                numberOfLines={isUrl ? 2 : undefined}
               >
                 {title}
               </AppText>
-              <View style={[styles.details, isNarrow && styles.narrowDetails]}>
+              <View
+                style={[
+                  styles.details,
+                  isNarrow && styles.narrowDetails,
+                  entry.type === 'link' && styles.wrappingDetails,
+                ]}
+              >
                 {onOpen && (
                   <EntrySource entry={entry} onPress={() => onOpen(entry)} />
                 )}
@@ -125,11 +131,10 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   narrowDetails: {
-    flexWrap: 'wrap',
-    alignContent: 'center',
     minHeight: MIN_TARGET_SIZE - spacing.xs,
     marginEnd: 2 * MIN_TARGET_SIZE,
   },
+  wrappingDetails: { flexWrap: 'wrap', alignContent: 'center' },
   caption: { flexShrink: 1 },
   controls: { flexDirection: 'row' },
   narrowControls: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },

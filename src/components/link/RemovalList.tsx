@@ -19,9 +19,11 @@ export const RemovalList = ({ removals }: { removals: Removal[] }) => (
         <AppText variant="codeStrong" numberOfLines={2} style={styles.name}>
           {removal.name}
         </AppText>
-        <AppText variant="caption" color="mutedText">
-          {removal.family}
-        </AppText>
+        {!removal.name.includes(removal.family) && (
+          <AppText variant="caption" color="mutedText">
+            {removal.family}
+          </AppText>
+        )}
       </Card>
     )}
   />

@@ -25,7 +25,7 @@ export const PastePromptRow = (position: GroupPosition) => {
       icon="flash-outline"
       color="tracking"
       title="Skip the paste prompt"
-      description="In Settings, set Paste from Other Apps to Allow"
+      description="Set Paste from Other Apps to Allow"
       accessory={<Disclosure />}
       onPress={handlePress}
     />

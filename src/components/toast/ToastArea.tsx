@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     pointerEvents: 'box-none',
   },
-  top: { top: 0 },
+  top: { top: 0, flexDirection: 'column-reverse' },
 });
