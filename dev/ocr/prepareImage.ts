@@ -1,48 +1,20 @@
-import type { GrayscaleImage } from './GrayscaleImage';
-import { removeBackground } from './removeBackground';
-
-/** Narrower images are enlarged to this width, at which Tesseract reads body text best. */
-const TARGET_WIDTH = 1170;
-const MAX_SCALE = 3;
-
-/** A 32 pt square at three pixels per point: larger than a glyph, smaller than a button. */
-const MIN_BACKGROUND_AREA = 96 * 96;
-
-async function loadGrayscaleImage(uri: string): Promise<GrayscaleImage> {
+/**
+ * Loads `uri` as an image file for Tesseract, and rejects when it is not an
+ * image. The pixels are processed in a worker, so that the app stays responsive.
+ */
+export async function prepareImage(uri: string): Promise<Blob> {
   const image = new Image();
   image.src = uri;
   await image.decode();
+  const bitmap = await createImageBitmap(image);
 
-  const scale = Math.min(Math.max(TARGET_WIDTH / image.width, 1), MAX_SCALE);
-  const width = Math.round(image.width * scale);
-  const height = Math.round(image.height * scale);
-  const context = new OffscreenCanvas(width, height).getContext('2d', {
-    willReadFrequently: true,
-  })!;
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.drawImage(image, 0, 0, width, height);
-
-  const { data } = context.getImageData(0, 0, width, height);
-  const pixels = new Uint8ClampedArray(width * height);
-  for (let index = 0; index < pixels.length; index++) {
-    const offset = index * 4;
-    pixels[index] =
-      0.299 * data[offset]! +
-      0.587 * data[offset + 1]! +
-      0.114 * data[offset + 2]!;
-  }
-  return { pixels, width };
-}
-
-/** Binary PGM is uncompressed, so neither side spends time on a codec. */
-function encodePgm({ pixels, width }: GrayscaleImage): Blob {
-  const header = `P5 ${width} ${pixels.length / width} 255\n`;
-  return new Blob([header, new Uint8Array(pixels)]);
-}
-
-/** Loads `uri` as an image file for Tesseract. Rejects when `uri` is not an image. */
-export async function prepareImage(uri: string): Promise<Blob> {
-  const image = await loadGrayscaleImage(uri);
-  return encodePgm(removeBackground(image, MIN_BACKGROUND_AREA));
+  const worker = new Worker(
+    new URL('./prepareImageWorker.ts', import.meta.url),
+    { type: 'module' },
+  );
+  return new Promise<Blob>((resolve, reject) => {
+    worker.onmessage = event => resolve(event.data);
+    worker.onerror = event => reject(new Error(event.message));
+    worker.postMessage(bitmap, [bitmap]);
+  }).finally(() => worker.terminate());
 }
