@@ -41,6 +41,27 @@ function getSiteNames(entry: RuleEntry): string[] {
   return readStrings(entry.hosts).map(pattern => parseSite(pattern).name);
 }
 
+function getPrefixIndexKey(key: string): string {
+  return `${key.slice(0, MIN_PREFIX_LENGTH)}*`;
+}
+
+function getParamIndexKeys(entry: RuleEntry): string[] {
+  const key = String(entry.key).toLowerCase();
+  return [entry.match === 'prefix' ? getPrefixIndexKey(key) : key];
+}
+
+function findMatch(
+  rules: readonly ParamRule[],
+  site: Site,
+  key: string,
+): ParamRule | undefined {
+  return rules.length === 0
+    ? undefined
+    : rules.find(
+        rule => key.startsWith(rule.key) && matchesHost(site, rule.hosts),
+      );
+}
+
 function findForSite<Rule extends { hosts: string[] | null }>(
   index: RuleIndex<Rule>,
   site: Site,
@@ -52,16 +73,10 @@ function findForSite<Rule extends { hosts: string[] | null }>(
 }
 
 export function createRuleSet(files: RuleFiles): RuleSet {
-  const exactRules = createRuleIndex(files.paramRules, paramRuleSchema, entry =>
-    entry.match === 'exact' ? [String(entry.key).toLowerCase()] : [],
-  );
-  const prefixRules = createRuleIndex(
+  const paramRules = createRuleIndex(
     files.paramRules,
     paramRuleSchema,
-    entry =>
-      entry.match === 'prefix'
-        ? [String(entry.key).slice(0, MIN_PREFIX_LENGTH).toLowerCase()]
-        : [],
+    getParamIndexKeys,
   );
   const globalExceptions = createRuleIndex(
     files.exceptions,
@@ -87,10 +102,8 @@ export function createRuleSet(files: RuleFiles): RuleSet {
 
   return {
     findParamRule: (site, key) =>
-      exactRules(key).find(rule => matchesHost(site, rule.hosts)) ??
-      prefixRules(key.slice(0, MIN_PREFIX_LENGTH)).find(
-        rule => key.startsWith(rule.key) && matchesHost(site, rule.hosts),
-      ),
+      findMatch(paramRules(key), site, key) ??
+      findMatch(paramRules(getPrefixIndexKey(key)), site, key),
     findGlobalExceptions: globalExceptions,
     findSiteExceptions: site => findForSite(siteExceptions, site),
     findRedirectRules: site => findForSite(redirectRules, site),
