@@ -19,7 +19,9 @@ function runCommand(command, args) {
 }
 
 function assertNoToolingSources(sourceMapPath) {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  // Metro writes an index map, with one section per module.
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   const toolingSources = sources.filter(source =>
     TOOLING_DIRECTORIES.includes(path.relative('.', source).split(path.sep)[0]),
   );
@@ -50,6 +52,7 @@ for (const platform of ['ios', 'android']) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${outputDirectory}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   assertNoToolingSources(sourceMapPath);

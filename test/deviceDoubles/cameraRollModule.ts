@@ -20,6 +20,9 @@ function toPage(edges: unknown[], first: number) {
 
 /** Follows RNCCameraRoll.mm. */
 const iosModule = {
+  addListener() {},
+  removeListeners() {},
+
   async getPhotos({ first, fromTime = 0 }) {
     if (device.photoAccess === 'notAsked') {
       device.photoPromptCount++;
