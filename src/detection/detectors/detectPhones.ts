@@ -1,28 +1,15 @@
-import { isPossiblePhoneNumber } from 'libphonenumber-js';
+import { isCardNumberOrImei } from '../evidence/checkDigits';
 import { hasQuantityContext, isDate } from '../evidence/quantities';
-import {
-  createSpan,
-  findSpans,
-  getTextBefore,
-  isAloneOnScreen,
-} from '../text/spans';
-import { getDigits } from '../text/words';
-import type { Candidate, Screen, TextSpan } from '../types';
+import { getLinePrefix, isAloneOnScreen } from '../text/spans';
+import type { Candidate, Label, Screen, TextSpan } from '../types';
+import { findPhoneSpans, isNorthAmericanNumber } from './findPhoneSpans';
 import { normalizePhone, resolveNationalPhone } from './normalizePhone';
 
-const MIN_DIGIT_COUNT = 7;
-const MAX_DIGIT_COUNT = 15;
-const VANITY =
-  '\\b1[-. ]8\\d\\d[-. ](?=(?:[-\\d]{0,4})[A-Z]{3})[A-Z\\d](?:-?[A-Z\\d]){6,9}\\b';
-const GROUP_END = '(?![\\dA-Za-wyz%]|[:/,]\\d)';
-const DIGIT_RUN = `(?:\\(?\\+ ?|\\(|\\b)(?=[\\d(). -]{7})\\d+(?:(?:\\)[ -]?| ?\\(|[ .-]| - (?=\\d{3}))\\d+${GROUP_END}){0,12}${GROUP_END}`;
-const RUN = new RegExp(`${VANITY}|${DIGIT_RUN}`, 'g');
-const NORTH_AMERICAN =
-  /(?:\b1[-. ]?)?(?:\([2-9]\d\d\)[ -]?\d{3}[-. ]?|\b[2-9]\d\d(?:[- ]\d{3}-|\.\d{3}\.))\d{4}\b(?![-.]\d)/g;
-/** Groupings that are phone numbers in any region. */
+/** Groupings that are phone numbers whatever the device's region. */
 const NATIONAL_FORMATS = [
   /^1[-. ]8\d\d[-. ].*[A-Z]/, // vanity
   /^(?:1 ?)?[2-9]\d\d \d{3} \d{4}$/, // North America, with spaces
+  /^(?!\d\d0-\d+0$)[2-9]\d\d-\d{4}$/, // North America, local, unless a round range
   /^\(0\d{1,4}\) ?\d{3,4}[ -]?\d{3,4}$/, // area code in parentheses
   /^(?=(?:\D?\d){10,12}$)0[1-9]\d{0,4}[ -]\d{3,8}(?:[ -]\d{2,4}){0,2}$/, // trunk prefix
   /^0[1-9](?:[ .]\d\d){4}$/, // France
@@ -30,7 +17,6 @@ const NATIONAL_FORMATS = [
   /^1[38]00[ -]\d{3}[ -]\d{3,4}$/, // Australian and Indian service numbers
   /^00[1-9]\d{0,2}(?: \d{1,5}){2,5}$/, // international call prefix
 ];
-const LOCAL_NUMBER = /^[2-9]\d\d-\d{4}$/;
 const KNOWN_NON_PHONES = [
   /^[+(]?\d+\.\d+(?:$|[ -])/, // decimal or coordinates
   /^\d{1,3}(?:\.\d{1,3}){3}$/, // IPv4 address
@@ -38,114 +24,78 @@ const KNOWN_NON_PHONES = [
   /^\+?\d{1,3}(?: \d{3})+\.\d+$/, // amount with grouped thousands
   /^(?:(?:[01]\d|2[0-3])[0-5][05](?:[ -]+|$)){2,}$/, // clock times
 ];
-const IDENTIFIER_BEFORE = /(?:[\w][-/_]|\d[.,:]|[#=])$/;
-const PREPOSITION_BEFORE =
+const PLAIN_GROUPING =
+  /^(?=(?:\D{0,2}\d){8})(?:\d+|\(?\d{2,5}\)?(?:[ -]\d{2,8}){1,3})$/;
+const LARGE_QUANTITY = /^\d{1,3}(?: \d{3}){3}$|000$/;
+const IDENTIFIER_BEFORE = /(?:\w[-/_]|\d[.,:]|[#=])$/;
+const INVITATION_BEFORE =
   /\b(?:call|text|ring|dial|phone|reach|contact|whatsapp|number)\b[a-z' ]{0,24}(?: (?:on|at|is)|:) $/i;
 
-function hasPhoneLength(value: string): boolean {
-  const digitCount = value.replace(/[^\dA-Z]/g, '').length;
-  return digitCount >= MIN_DIGIT_COUNT && digitCount <= MAX_DIGIT_COUNT;
+function isOtherNumber(text: string, span: TextSpan): boolean {
+  const value = span.text;
+  return (
+    !isNorthAmericanNumber(value) &&
+    (isDate(value) ||
+      isCardNumberOrImei(value) ||
+      KNOWN_NON_PHONES.some(pattern => pattern.test(value)) ||
+      hasQuantityContext(text, span))
+  );
 }
 
-/** Drops digits that follow a complete international number, as in `+44 20 7946 0958 24 hours`. */
-function trimInternational(run: TextSpan): TextSpan {
-  const groups = run.text.split(' ');
-  if (getDigits(run.text).length <= 11) {
-    return run;
-  }
-  for (let groupCount = groups.length; groupCount > 0; groupCount -= 1) {
-    const value = groups.slice(0, groupCount).join(' ');
-    if (hasPhoneLength(value) && isPossiblePhoneNumber(value)) {
-      return createSpan(value, run.startIndex);
-    }
-  }
-  return run;
+/** Parentheses outrank any label, and the usual grouping outranks a label on another line. */
+function outranksLabel(text: string, span: TextSpan, label: Label): boolean {
+  const isOnLabelLine = !text
+    .slice(label.endIndex, span.startIndex)
+    .includes('\n');
+  return (
+    isNorthAmericanNumber(span.text) &&
+    (span.text.includes('(') || !isOnLabelLine)
+  );
 }
 
-/** A run of digit groups is one number, unless complete numbers stand among other digits. */
-function splitRun(run: TextSpan): TextSpan[] {
-  if (run.text.includes('+')) {
-    return [trimInternational(run)];
-  }
-  const numbers = findSpans(run.text, NORTH_AMERICAN);
-  return numbers.length > 0
-    ? numbers.map(({ text, startIndex }) =>
-        createSpan(text, run.startIndex + startIndex),
-      )
-    : [run];
-}
-
-/** Removes an opening parenthesis that belongs to the sentence. */
-function trimParenthesis(span: TextSpan): TextSpan {
-  const isUnclosed =
-    span.text.startsWith('(') &&
-    span.text.split('(').length > span.text.split(')').length;
-  return isUnclosed
-    ? createSpan(span.text.slice(1), span.startIndex + 1)
-    : span;
+/** Plain digits count if the region's numbering plan has them and the screen is not full of figures. */
+function isValidPlainNumber(
+  { topics }: Screen,
+  value: string,
+  regionCode?: string,
+): boolean {
+  return (
+    !topics.has('commerce') &&
+    !topics.has('technical') &&
+    PLAIN_GROUPING.test(value) &&
+    !LARGE_QUANTITY.test(value) &&
+    resolveNationalPhone(value, regionCode) !== undefined
+  );
 }
 
 function isPhone(screen: Screen, span: TextSpan, regionCode?: string): boolean {
   const { text } = screen;
   const value = span.text;
-  if (!hasPhoneLength(value)) {
+  if (isOtherNumber(text, span)) {
     return false;
-  }
-  const isNorthAmerican = value.search(NORTH_AMERICAN) === 0;
-  if (
-    !isNorthAmerican &&
-    (isDate(value) ||
-      KNOWN_NON_PHONES.some(pattern => pattern.test(value)) ||
-      hasQuantityContext(text, span))
-  ) {
-    return false;
-  }
-  if (value.includes('+')) {
-    return true;
   }
   const label = screen.labeledTokens.get(
     span.startIndex + value.search(/\d/),
   )?.label;
-  if (label?.role === 'phone') {
+  if (value.includes('+') || label?.role === 'phone') {
     return true;
-  }
-  const prefix = getTextBefore(text, span.startIndex, 40);
-  if (IDENTIFIER_BEFORE.test(prefix)) {
-    return false;
   }
   if (label) {
-    const isOnLabelLine = !text
-      .slice(label.endIndex, span.startIndex)
-      .includes('\n');
-    return isNorthAmerican && (value.includes('(') || !isOnLabelLine);
+    return outranksLabel(text, span, label);
   }
-  if (
-    isNorthAmerican ||
-    NATIONAL_FORMATS.some(pattern => pattern.test(value)) ||
-    PREPOSITION_BEFORE.test(prefix) ||
-    isAloneOnScreen(text, span)
-  ) {
-    return true;
-  }
-  if (LOCAL_NUMBER.test(value)) {
-    return !/0-\d+0$/.test(value);
-  }
-  const isUsualGrouping =
-    /^\d+$|^\(?\d{2,5}\)?(?:[ -]\d{2,8}){1,3}$/.test(value) &&
-    !/^\d{1,3}(?: \d{3}){3}$|000$/.test(value);
+  const linePrefix = getLinePrefix(text, span);
   return (
-    isUsualGrouping &&
-    getDigits(value).length >= 8 &&
-    !screen.topics.has('commerce') &&
-    !screen.topics.has('technical') &&
-    resolveNationalPhone(value, regionCode) !== undefined
+    !IDENTIFIER_BEFORE.test(linePrefix) &&
+    (isNorthAmericanNumber(value) ||
+      NATIONAL_FORMATS.some(pattern => pattern.test(value)) ||
+      INVITATION_BEFORE.test(linePrefix) ||
+      isAloneOnScreen(text, span) ||
+      isValidPlainNumber(screen, value, regionCode))
   );
 }
 
 export function detectPhones(screen: Screen, regionCode?: string): Candidate[] {
-  return findSpans(screen.text, RUN)
-    .map(trimParenthesis)
-    .flatMap(splitRun)
+  return findPhoneSpans(screen.text)
     .filter(span => isPhone(screen, span, regionCode))
     .map(({ text, startIndex, endIndex }) => ({
       kind: 'phone',

@@ -1,4 +1,4 @@
-import { hasLuhnCheckDigit } from '../evidence/checkDigits';
+import { isCardNumberOrImei } from '../evidence/checkDigits';
 import { hasQuantityContext } from '../evidence/quantities';
 import {
   CARRIER_NAMES,
@@ -29,6 +29,7 @@ const NUMBER_CONTINUATION_BEFORE =
   /(?:\+|\d[-.,/]|\b\d{3,4} |\b[A-Z]{2}\d\d (?:[A-Z]{4} )?)$/;
 const BASELINE_SHAPE = /^(?:\d{12}|\d{15}|\d{20}|\d{22})$/;
 const PREFIXED_SHAPE = /^[A-Z]{2,4}\d{12,20}(?:[A-Z]{2})?$/;
+const PHONE_SHAPE = /^\d{10,11}$/;
 const PRICE = /\d[.,]\d\d\b/;
 const CLOCK_TIMES = /^(?:(?:[01]\d|2[0-3])[0-5]\d ?){3,}$/;
 const CARRIER_NAME = new RegExp(
@@ -39,7 +40,6 @@ const CARRIER_BEFORE = new RegExp(
   `${CARRIER_NAME.source}(?: [a-z]+)?[ :#(-]+$`,
   'i',
 );
-const PAYMENT_CARD_LENGTH = 15;
 
 function findFormat(
   formats: TrackingFormat[],
@@ -75,7 +75,7 @@ function isUnlabeledTrackingNumber(
     namedCarrier &&
     /\d{6}/.test(value) &&
     (CARRIER_BEFORE.test(linePrefix) ||
-      (value.length > 11 && isAloneOnLine(text, span)))
+      (!PHONE_SHAPE.test(value) && isAloneOnLine(text, span)))
   ) {
     return true;
   }
@@ -85,13 +85,9 @@ function isUnlabeledTrackingNumber(
   if (namedCarrier || screen.topics.has('shipping')) {
     return true;
   }
-  const isCardOrImei =
-    value.length === PAYMENT_CARD_LENGTH &&
-    /^(?:3[457]|86)/.test(value) &&
-    hasLuhnCheckDigit(value);
   const isTimetable = span.text.includes(' ') && CLOCK_TIMES.test(span.text);
   return (
-    !isCardOrImei &&
+    !isCardNumberOrImei(value) &&
     !isTimetable &&
     !PRICE.test(getLineSuffix(text, span)) &&
     !/0{6}$/.test(value) &&

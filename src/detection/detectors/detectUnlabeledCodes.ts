@@ -12,12 +12,13 @@ import {
   isAloneOnScreen,
 } from '../text/spans';
 import type { Candidate, Screen, Token } from '../types';
+import { UK_POSTCODE } from './addressParts';
 import { createCodeCandidate } from './createCodeCandidate';
 
 /** A screen with more code-shaped words than this lists products or user names. */
 const MAX_UNEXPLAINED_CODE_COUNT = 2;
 const BASELINE_SHAPE = /^(?=.*\d)(?=.*[A-Z])[A-Z\d]{5,8}$/;
-const UK_POSTCODE = /^[A-Z]{1,2}\d[A-Z\d]?\d[ABD-HJLNP-UW-Z]{2}$/;
+const POSTCODE = new RegExp(`^${UK_POSTCODE}$`);
 const WORD_AND_NUMBER = /^(?=[A-Z]*[AEIOU])[A-Z]{4,12}\d{1,4}$/;
 const LICENSE_KEY =
   /^(?=.*\d[A-Z])(?=.*[A-Z]\d)[A-Z\d]{4,5}(?:-[A-Z\d]{4,6}){2,5}$/;
@@ -41,7 +42,7 @@ function hasBaselineShape({ text: value }: Token): boolean {
     !isFlightNumber(value) &&
     !isMeasurement(value) &&
     !isKnownNonCode(value) &&
-    !UK_POSTCODE.test(value)
+    !POSTCODE.test(value)
   );
 }
 
@@ -83,6 +84,12 @@ function isProminent({ text, topics }: Screen, token: Token): boolean {
 
 /** The value that the topic calls for: six digits for a sign-in, `#1048` for an order. */
 function isImpliedByTopic({ text, topics }: Screen, token: Token): boolean {
+  if (
+    topics.has('verification') &&
+    REQUEST_BEFORE.test(getLinePrefix(text, token))
+  ) {
+    return REQUESTED_SHAPE.test(token.text);
+  }
   if (SIX_DIGITS.test(token.text)) {
     // Six digits on a line of their own can be the sender's short code.
     return (

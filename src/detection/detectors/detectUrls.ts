@@ -10,8 +10,8 @@ import type { Link } from './findLinks';
 const SOURCE_CODE_AFTER = /\(| ?=|@/y;
 const INVITATION_BEFORE =
   /\b(?:visit|go to|(?:book|order|more|online|us) at|website:?|web:)\s$/i;
-/** A missing space after a full stop (`done.Me too`), or a product name (`ASP.NET`). */
-const NOT_A_HOST = /[a-z]\.[A-Z][a-z]+$|^[A-Z]{1,3}\.NET$|^\d+\.[a-z]{2}$/;
+/** A missing space after a full stop (`done.Me too`), a product (`ASP.NET`) or a ticker (`0700.HK`). */
+const NOT_A_HOST = /[a-z]\.[A-Z][a-z]+$|^[A-Z]{1,3}\.NET$|^\d+\.[A-Za-z]{2}$/;
 
 const BRAND_NAME = /^[A-Z][a-z]+\.[a-z]+$/;
 

@@ -42,7 +42,8 @@ const SEPARATOR =
 const COPULA = /\b(?:is|ist|est|es)\b/i;
 const QUOTED = /"[^"\n]{1,63}"|'[^'\n]{1,63}'/y;
 const WORD = /\S{1,70}/y;
-const PASSPHRASE = /^(?:[a-z]+(?: [a-z\d]+){1,4}|\d{4}(?: \d{4}){1,4})$/;
+const PASSPHRASE =
+  /^(?:[a-z]+(?: [a-z\d]+){1,4}|(?:[A-Za-z]+ ){1,3}\d+|\d{4}(?: \d{4}){1,4})$/;
 const PLAIN_WORD = /^[A-ZÀ-Þ]?[a-zß-ÿ]+[.!?]?$/;
 const NOT_A_PASSWORD =
   /^(?:https?:|www\.|WPA\d?\b)|^[*•●·.x_-]+$|:$|@.+\.[a-z]{2,}$/i;

@@ -29,10 +29,14 @@ export function hasFedExExpressCheckDigit(digits: string): boolean {
   );
 }
 
-/** The Luhn check of payment cards and IMEIs. */
-export function hasLuhnCheckDigit(digits: string): boolean {
+function hasLuhnCheckDigit(digits: string): boolean {
   const terms = getReversedPayload(digits).map((digit, index) =>
     index % 2 === 0 ? ((digit * 2) % 10) + Math.floor(digit / 5) : digit,
   );
   return endsWithDigit(digits, (10 - (sumWeighted(terms, [1]) % 10)) % 10);
+}
+
+/** The 15-digit American Express numbers and IMEIs, which have the length of other items. */
+export function isCardNumberOrImei(value: string): boolean {
+  return /^(?:3[457]|86)\d{13}$/.test(value) && hasLuhnCheckDigit(value);
 }

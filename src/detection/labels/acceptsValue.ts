@@ -13,7 +13,7 @@ import type { Label, Token } from '../types';
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 40;
 
-const MIN_TRACKING_LENGTH = 8;
+const MIN_TRACKING_LENGTH = 7;
 const MIN_TRACKING_DIGIT_COUNT = 2;
 const RECORD_LOCATOR_LENGTH = 6;
 const CAPITAL_LETTERS = /^[A-Z][A-Z-]+$/;
@@ -27,11 +27,6 @@ const STREET_NAME_AFTER =
 
 function hasDigit(token: Token): boolean {
   return /\d/.test(token.text);
-}
-
-/** Any number is the value of a label whose value is not an identifier. */
-function takesAnyNumber(label: Label): boolean {
-  return label.role === 'other' || label.role === 'phone';
 }
 
 function hasIdentifierShape(text: string, label: Label, token: Token): boolean {
@@ -68,8 +63,11 @@ export function acceptsRemoteValue(
   label: Label,
   token: Token,
 ): boolean {
-  if (takesAnyNumber(label)) {
+  if (label.role === 'other') {
     return hasDigit(token);
+  }
+  if (label.role === 'phone') {
+    return /^\d/.test(token.text);
   }
   if (!hasIdentifierShape(text, label, token)) {
     return false;

@@ -2,11 +2,12 @@ import { findPartitionIndex } from '../text/findPartitionIndex';
 import type { Label, LabeledToken, Token } from '../types';
 import {
   findAdjacentValue,
-  findColumnValue,
   findNextLineValue,
   findPrecedingValue,
   findPrefixedValue,
+  findRowValue,
   findSentenceValue,
+  findStackedValue,
 } from './valueFinders';
 import type { Neighborhood, ValueFinder } from './valueFinders';
 
@@ -20,7 +21,7 @@ const LIST_SEPARATOR = /^,?(?: and)?\s$/;
 /** Stronger evidence comes first, so a remote label cannot take the value of an adjacent one. */
 const FINDER_PASSES: ValueFinder[][] = [
   [findAdjacentValue, findPrefixedValue],
-  [findPrecedingValue, findColumnValue, findNextLineValue],
+  [findPrecedingValue, findRowValue, findNextLineValue, findStackedValue],
   [findSentenceValue],
 ];
 

@@ -22,7 +22,7 @@ export interface Neighborhood {
 export type ValueFinder = (neighborhood: Neighborhood) => Token | undefined;
 
 const MAX_LINKING_LENGTH = 32;
-const MAX_STACKED_HEADING_COUNT = 4;
+const MAX_STACKED_LINE_COUNT = 5;
 const GAP_WORD = new RegExp(`[${LETTERS}\\d][${LETTERS}\\d']*`, 'g');
 const PARENTHESIZED = /\([^()\n]*\)/g;
 const CLAUSE_BREAK = /[,;!?]|[a-z]\. /;
@@ -46,7 +46,7 @@ const LABEL_FOLLOWS = new RegExp(
   'i',
 );
 const REQUEST_BEFORE = /\b(?:use|enter|type|input)[ :]+$/i;
-/** `code` as a verb or a mass noun: `learn to code`, `clean code`. */
+/** Distinguishes `your code` from the mass noun of `clean code`. */
 const DETERMINER_BEFORE =
   /(?:^|\b(?:your|the|this|a|following|digit|enter|votre|le|ton|uw|je|dein|ihr)\b.{0,24})$/i;
 
@@ -156,40 +156,57 @@ export function findNextLineValue({
     : undefined;
 }
 
-/** Headings side by side or stacked, followed by their values in the same order. */
-export function findColumnValue({
-  text,
-  label,
-  nextTokens,
-}: Neighborhood): Token | undefined {
+/** True when the line of `label` consists of headings, and `label` is a whole one. */
+function isInHeadingLine(text: string, label: Label): boolean {
   const lineSuffix = getLineSuffix(text, label);
-  const headingLine = getLinePrefix(text, label) + label.text + lineSuffix;
+  const line = getLinePrefix(text, label) + label.text + lineSuffix;
   const isWholeHeading = label.role === 'other' || !/^ [a-z]/.test(lineSuffix);
-  if (
-    label.role === 'subject' ||
-    !isWholeHeading ||
-    /[\d,]/.test(headingLine) ||
-    PROSE.test(headingLine)
-  ) {
-    return undefined;
-  }
-  const needsIdentifier = isIdentifierLabel(label);
+  return (
+    label.role !== 'subject' &&
+    isWholeHeading &&
+    !/[\d,]/.test(line) &&
+    !PROSE.test(line)
+  );
+}
+
+/** The first acceptable token at most `maxLineCount` lines below, with no prose in between. */
+function findCell(
+  { text, label, nextTokens }: Neighborhood,
+  maxLineCount: number,
+  isCell: (token: Token) => boolean,
+): Token | undefined {
   return nextTokens.find(token => {
     const linesBelow = getGap(text, label, token).split('\n').slice(1);
-    const isInValueRow =
-      linesBelow.length === 1
-        ? headingLine !== label.text && !isAloneOnLine(text, token)
-        : needsIdentifier &&
-          linesBelow.length > 1 &&
-          linesBelow.length <= MAX_STACKED_HEADING_COUNT + 1 &&
-          isAloneOnLine(text, token);
     return (
-      isInValueRow &&
+      linesBelow.length > 0 &&
+      linesBelow.length <= maxLineCount &&
+      isCell(token) &&
       !linesBelow.some(line => PROSE.test(line)) &&
-      !(needsIdentifier && isFlightNumber(token.text)) &&
+      !(isIdentifierLabel(label) && isFlightNumber(token.text)) &&
       acceptsRemoteValue(text, label, token)
     );
   });
+}
+
+/** `Flight Seat Booking ref` above `NZ281 14C P4XR8N` */
+export function findRowValue(neighborhood: Neighborhood): Token | undefined {
+  const { text, label } = neighborhood;
+  return !isAloneOnLine(text, label) && isInHeadingLine(text, label)
+    ? findCell(neighborhood, 1, token => !isAloneOnLine(text, token))
+    : undefined;
+}
+
+/** Headings on consecutive lines, followed by their values on consecutive lines. */
+export function findStackedValue(
+  neighborhood: Neighborhood,
+): Token | undefined {
+  const { text, label } = neighborhood;
+  const isButton = label.role === 'secret' && !isAloneOnLine(text, label);
+  return isIdentifierLabel(label) && !isButton && isInHeadingLine(text, label)
+    ? findCell(neighborhood, MAX_STACKED_LINE_COUNT, token =>
+        isAloneOnLine(text, token),
+      )
+    : undefined;
 }
 
 /** `The OTP for your purchase at Booknook is 905162`, or the value on a line of its own. */

@@ -6,17 +6,22 @@ export const STREET_TYPES = parseSet(`
   pl, square, sq, terrace, ter, terr, tce, crescent, cres, parade, pde, highway, hwy, parkway,
   pkwy, circle, cir, way, close, grove, gardens, gdns, mews, row, plaza, trail, trl, broadway,
   esplanade, circuit, cct, quay, wharf, embankment, turnpike, tpke, pike, freeway, fwy,
-  expressway, expy, alley, promenade, causeway, crossing, strand, marg, salai`);
+  expressway, expy, alley, promenade, causeway, crossing, strand, interstate, marg, salai`);
 
 /** Street types that are also common nouns, and count only with a town or postcode. */
 export const AMBIGUOUS_STREET_TYPES = parseSet(`
   hill, park, walk, green, loop, run, path, pass, point, ridge, view, rise, gate, yard, market,
   mall, center, centre, circus, cove, bend, heights, commons, landing, vale, end, bridge`);
 
-/** Street types that precede the name: `12 rue de Rivoli`, `Calle del Olmo 21`. */
+/** Street types that precede the name: `12 rue de Rivoli`. */
 export const LEADING_STREET_TYPES = parseSet(`
   rue, boul, boulevard, bd, avenue, av, chemin, place, quai, allée, calle, avenida, paseo,
   carrer, camino, via, viale, piazza, corso, rua, highway, hwy, route`);
+
+/** Street types of countries that write the house number after the street. */
+export const STREET_FIRST_TYPES = parseList(
+  'Calle, Avenida, Paseo, Carrer, Via, Viale, Piazza, Corso, Rua',
+);
 
 /** Endings of street names that are one word: `Hauptstraße 5`. */
 export const STREET_ENDINGS = parseList(
@@ -28,7 +33,7 @@ export const COUNTED_WORDS = parseSet(`
   am, pm, min, mins, minute, minutes, hr, hour, hours, day, days, week, weeks, month, year, years,
   mi, mile, miles, km, ft, gb, tb, inch, pack, bed, bedroom, star, stars, stops, blocks, reps,
   sets, ways, things, reasons, tips, best, top, photos, reviews, results, items, people, guests,
-  the, on, in, at, to, of, for, from, and, or, by, via, near, off, across, down, jan, feb, mar, apr, jun, jul,
+  on, in, at, to, of, for, from, and, or, by, via, near, off, across, down, jan, feb, mar, apr, jun, jul,
   aug, sep, sept, oct, nov, dec`);
 
 /** Phrases that end in a street type but are not streets. */

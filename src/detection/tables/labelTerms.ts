@@ -66,11 +66,11 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
     whatsapp, fax, hotline, helpline, freephone, toll free, landline, contact, reach,
     reception, front desk, my number, new number, his number, her number, our number,
     customer service, customer care, support, telefon, teléfono, telefono, telefone,
-    téléphone, tél, handy, móvil, llame, llama, appelez`),
+    téléphone, tél, handynummer, telefonnummer, móvil, llame, llama, appelez`),
   other: [
     ...NON_CODE_QUALIFIERS.map(qualifier => `${qualifier} code`),
     ...parseList(`
-      dropped pin, fare basis, code postal, código postal, account, acct, a/c, card, member, membership, loyalty,
+      to code, dropped pin, fare basis, code postal, código postal, account, acct, a/c, card, member, membership, loyalty,
       rewards, mileage, frequent flyer, skymiles, mileageplus, aadvantage, customer, employee,
       student, patient, passport, license, licence, company, charity, routing, iban, bsb, abn,
       acn, ein, ssn, tin, vat, gst, gstin, tax, nhs, npi, mrn, medicare, omb, mls, isbn, issn,
@@ -79,7 +79,7 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
       uid, user, device, session, process, port, timestamp, flight, train, bus, route, seat,
       gate, room, terminal, platform, store, merchant, register, auth, auth code, approval code,
       aid, mid, tid, tc, lot, batch, meter, reading, odometer, postcode, zip, date, total,
-      subtotal, amount, balance, price, cost, salary, volume, vol, market cap, exit, junction, stop, score, points, steps, views,
+      subtotal, amount, limit, balance, price, cost, salary, volume, vol, market cap, exit, junction, stop, score, points, steps, views,
       followers, population, rank, size, qty, quantity, range, ending, ending in, ending with,
       ends in, last 4, last four, wps pin, ssid, network, username, password, bag tag, patent`),
   ],

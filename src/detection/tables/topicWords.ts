@@ -7,7 +7,7 @@ export const TOPIC_WORDS: Record<Topic, string[]> = {
     booking, booked, reservation, reserved, confirmed, confirmation, itinerary, boarding,
     ticket, tickets, order, pickup`),
   verification: parseList(
-    'verify, verification, confirm, authentication, authenticate, login, otp, expires',
+    'verify, verification, confirm, authentication, authenticate, authorize, authorise, login, otp, expires',
   ),
   promotion: parseList('voucher, coupon, promo, redeem'),
   programming: parseList(

@@ -13,7 +13,7 @@ const MIXED_GROUPS = [
   '(?=[A-Z]{0,3}\\d)[A-Z\\d]{4} (?=[A-Z]{0,3}\\d)[A-Z\\d]{4}',
   '(?=[A-Z]{0,2}\\d)[A-Z\\d]{3} (?=[A-Z]{0,2}\\d)[A-Z\\d]{3}',
 ].join('|');
-const HAS_DIGIT_OR_CAPITALS = '(?=[A-Za-z_-]{0,24}\\d|[A-Z][A-Z-]{3})';
+const HAS_DIGIT_OR_CAPITALS = '(?=[A-Za-z/_-]{0,24}\\d|[A-Z][A-Z-]{3})';
 const PART = `[${LETTERS}\\d]+`;
 // A hyphen before lower-case words is punctuation, as in `482913-do not share`.
 const JOINER = `(?:[-/_](?![a-z']+ [a-z])|[.,:](?=\\d)(?<=\\d.))`;
