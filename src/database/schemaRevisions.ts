@@ -12,6 +12,7 @@ export interface SchemaRevision {
  * Long text columns come last in each table, so that reading the others does
  * not load overflow pages. NULL sorts last under DESC, so one index on
  * (pinned_at DESC, created_at DESC) yields pinned rows and then the newest.
+ * Ids are version 7 UUIDs, which sort in insertion order.
  */
 export const SCHEMA_REVISIONS: SchemaRevision[] = [
   {
@@ -42,7 +43,7 @@ export const SCHEMA_REVISIONS: SchemaRevision[] = [
         search_text TEXT NOT NULL
       )`,
       `CREATE INDEX cleaned_links_by_order
-        ON cleaned_links (pinned_at DESC, created_at DESC)
+        ON cleaned_links (pinned_at DESC, created_at DESC, id DESC)
         WHERE deleted_at IS NULL`,
       `CREATE INDEX cleaned_links_by_deletion
         ON cleaned_links (deleted_at) WHERE deleted_at IS NOT NULL`,
@@ -89,6 +90,9 @@ export const SCHEMA_REVISIONS: SchemaRevision[] = [
         WHERE deleted_at IS NULL`,
       `CREATE INDEX detected_items_by_kind
         ON detected_items (kind, pinned_at DESC, created_at DESC, capture_id, start_index)
+        WHERE deleted_at IS NULL`,
+      `CREATE INDEX detected_items_by_capture
+        ON detected_items (capture_id, start_index, end_index)
         WHERE deleted_at IS NULL`,
       `CREATE INDEX detected_items_by_deletion
         ON detected_items (deleted_at) WHERE deleted_at IS NOT NULL`,

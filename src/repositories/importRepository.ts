@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v7 as createUuid } from 'uuid';
 import type { ScreenshotAsset } from '../services/PhotoLibrary';
 import type { Timestamp } from '../types/history';
 import type { SqlExecutor } from '../types/sql';

@@ -1,7 +1,10 @@
 import type { ItemKind } from '../types/detection';
 import type { DetectedItem } from '../types/history';
 import type { SqlExecutor, SqlValue } from '../types/sql';
-import { createSearchCondition } from './createSearchCondition';
+import {
+  createSearchCondition,
+  createSearchPatterns,
+} from './createSearchCondition';
 import { selectRow } from './selectRow';
 
 export interface ItemFilter {
@@ -22,7 +25,7 @@ const SELECT_VISIBLE_ITEMS = `
 /**
  * An item matches through its own value or label. When only the screenshot's
  * text matches ("Lisbon"), all of that screenshot's items match. The unary `+`
- * keeps SQLite on the ordering index. Takes `terms` three times.
+ * keeps SQLite on the ordering index. Takes the patterns three times.
  */
 function createItemSearchCondition(terms: string[]): string {
   return `
@@ -33,7 +36,7 @@ function createItemSearchCondition(terms: string[]): string {
       ${createSearchCondition('item', terms)}
       OR NOT EXISTS (
         SELECT 1 FROM detected_items AS sibling
-        WHERE sibling.capture_id = item.capture_id
+        WHERE sibling.capture_id = item.capture_id AND sibling.deleted_at IS NULL
           AND ${createSearchCondition('sibling', terms)}
       )
     )`;
@@ -52,7 +55,8 @@ export function listItems(
   }
   if (searchTerms.length > 0) {
     clauses.push(createItemSearchCondition(searchTerms));
-    parameters.push(...searchTerms, ...searchTerms, ...searchTerms);
+    const patterns = createSearchPatterns(searchTerms);
+    parameters.push(...patterns, ...patterns, ...patterns);
   }
   return executor.execute<DetectedItem>(
     `${clauses.join(' AND ')}

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v7 as createUuid } from 'uuid';
 import type {
   CleanedLink,
   LinkSource,
@@ -8,7 +8,10 @@ import type {
 import type { Removal } from '../types/removal';
 import type { SqlExecutor } from '../types/sql';
 import { foldSearchText } from '../utils/searchText';
-import { createSearchCondition } from './createSearchCondition';
+import {
+  createSearchCondition,
+  createSearchPatterns,
+} from './createSearchCondition';
 import { selectRow } from './selectRow';
 
 export interface NewLink {
@@ -76,7 +79,7 @@ export function listLinks(
   return executor.execute<LinkSummary>(
     `SELECT ${SUMMARY_COLUMNS} FROM cleaned_links AS link
      WHERE deleted_at IS NULL AND ${createSearchCondition('link', searchTerms)}
-     ORDER BY pinned_at DESC, created_at DESC LIMIT ?`,
-    [...searchTerms, limit],
+     ORDER BY pinned_at DESC, created_at DESC, id DESC LIMIT ?`,
+    [...createSearchPatterns(searchTerms), limit],
   );
 }

@@ -1,6 +1,10 @@
 import type { Capture } from '../types/history';
+import type { TextRange } from '../types/removal';
 import type { SqlExecutor } from '../types/sql';
-import { createSearchCondition } from './createSearchCondition';
+import {
+  createSearchCondition,
+  createSearchPatterns,
+} from './createSearchCondition';
 
 type CaptureRow = Omit<Capture, 'itemRanges'> & { itemRanges: string };
 
@@ -8,9 +12,7 @@ const SELECT_VISIBLE_CAPTURES = `
   SELECT 'capture' AS type, id, asset_id AS assetId, status, text,
     created_at AS createdAt, pinned_at AS pinnedAt,
     (
-      SELECT json_group_array(
-        json_object('start', start_index, 'end', end_index) ORDER BY start_index
-      )
+      SELECT json_group_array(json_object('start', start_index, 'end', end_index))
       FROM detected_items AS item
       WHERE item.capture_id = capture.id AND item.deleted_at IS NULL
     ) AS itemRanges
@@ -18,7 +20,9 @@ const SELECT_VISIBLE_CAPTURES = `
   WHERE deleted_at IS NULL`;
 
 function toCapture(row: CaptureRow): Capture {
-  return { ...row, itemRanges: JSON.parse(row.itemRanges) };
+  const itemRanges: TextRange[] = JSON.parse(row.itemRanges);
+  itemRanges.sort((left, right) => left.start - right.start);
+  return { ...row, itemRanges };
 }
 
 export async function findCapture(
@@ -41,7 +45,7 @@ export async function listCaptures(
     `${SELECT_VISIBLE_CAPTURES}
        AND ${createSearchCondition('capture', searchTerms)}
      ORDER BY pinned_at DESC, created_at DESC LIMIT ?`,
-    [...searchTerms, limit],
+    [...createSearchPatterns(searchTerms), limit],
   );
   return rows.map(toCapture);
 }

@@ -1,6 +1,7 @@
 import {
   compactDatabase,
   deleteUnpinnedRecords,
+  purgeAllMarkedRecords,
 } from '../../repositories/historyRepository';
 import type { Dependencies } from '../createDependencies';
 import { writeHistory } from '../writeHistory';
@@ -9,6 +10,11 @@ import { writeHistory } from '../writeHistory';
 export async function clearUnpinnedHistory(
   dependencies: Dependencies,
 ): Promise<void> {
-  await writeHistory(dependencies, deleteUnpinnedRecords);
+  await writeHistory(dependencies, async transaction => {
+    // The pin of a deleted record must keep neither it nor its capture.
+    await purgeAllMarkedRecords(transaction);
+    await deleteUnpinnedRecords(transaction);
+  });
+  dependencies.historyStore.setState({ pendingDeletions: [] });
   await compactDatabase(dependencies.database);
 }

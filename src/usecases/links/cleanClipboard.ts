@@ -9,7 +9,7 @@ import { upsertLink } from '../../repositories/linkRepository';
 import { logError } from '../../utils/logError';
 import { toTimestamp } from '../../utils/toTimestamp';
 import type { Dependencies } from '../createDependencies';
-import { watchBackground, type BackgroundWatch } from '../watchBackground';
+import type { BackgroundWatch } from '../watchBackground';
 import { writeHistory } from '../writeHistory';
 import type { LinkOutcome } from './LinkOutcome';
 
@@ -56,32 +56,31 @@ async function cleanCopiedLink(
   return { type: 'clipboardCleaned', original, removedParams };
 }
 
-/** Replaces a copied link with its clean form. Resolves to null when there is nothing to report. */
+/**
+ * Replaces a copied link with its clean form, unless `watch` shows that the
+ * foreground has ended. Resolves to null when there is nothing to report.
+ */
 export async function cleanClipboard(
   dependencies: Dependencies,
+  watch: BackgroundWatch,
 ): Promise<LinkOutcome | null> {
-  const { clipboard, lifecycle, settingsStore } = dependencies;
-  if (!settingsStore.getState().autoClean) {
+  const { clipboard, settingsStore } = dependencies;
+  if (!settingsStore.getState().autoClean || watch.hasEnteredBackground) {
     return null;
   }
 
-  const watch = watchBackground(lifecycle);
-  try {
-    const text = await clipboard.readText().catch(error => {
-      logError('clipboard.readText', error);
-      return null;
-    });
-    if (text === null) {
-      return null;
-    }
-
-    const link = extractCopiedLink(text);
-    if (link.status === 'found') {
-      return await cleanCopiedLink(dependencies, link.url, watch);
-    }
-    await clearClipboardHash(dependencies);
-    return link.status === 'tooLong' ? { type: 'tooLong' } : null;
-  } finally {
-    watch.stop();
+  const text = await clipboard.readText().catch(error => {
+    logError('clipboard.readText', error);
+    return null;
+  });
+  if (text === null) {
+    return null;
   }
+
+  const link = extractCopiedLink(text);
+  if (link.status === 'found') {
+    return cleanCopiedLink(dependencies, link.url, watch);
+  }
+  await clearClipboardHash(dependencies);
+  return link.status === 'tooLong' ? { type: 'tooLong' } : null;
 }

@@ -1,5 +1,6 @@
 import { logError } from '../../utils/logError';
 import type { Dependencies } from '../createDependencies';
+import { watchBackground } from '../watchBackground';
 import { cleanClipboard } from './cleanClipboard';
 import { cleanShare } from './cleanShare';
 import type { LinkOutcomeListener } from './LinkOutcome';
@@ -27,7 +28,9 @@ async function drainShareInbox(
     hasCopied ||= outcome.type === 'shared' && outcome.isCopied;
     onOutcome(outcome);
     // Deleting last means that a crash repeats the share instead of losing it.
-    await shareInbox.deletePendingShare(share.id);
+    await shareInbox
+      .deletePendingShare(share.id)
+      .catch(error => logError('shareInbox.deletePendingShare', error));
   }
   return hasCopied;
 }
@@ -37,11 +40,13 @@ export function cleanIncomingLinks(
   dependencies: Dependencies,
   { includesClipboard, onOutcome }: IncomingLinkOptions,
 ): Promise<void> {
+  // Started before queueing, as the foreground can end while this run waits.
+  const watch = watchBackground(dependencies.lifecycle);
   return dependencies.linkQueue(async () => {
     try {
       const hasCopied = await drainShareInbox(dependencies, onOutcome);
       if (includesClipboard && !hasCopied) {
-        const outcome = await cleanClipboard(dependencies);
+        const outcome = await cleanClipboard(dependencies, watch);
         if (outcome) {
           onOutcome(outcome);
         }
@@ -49,6 +54,8 @@ export function cleanIncomingLinks(
     } catch (error) {
       logError('cleanIncomingLinks', error);
       onOutcome({ type: 'saveFailed' });
+    } finally {
+      watch.stop();
     }
   });
 }

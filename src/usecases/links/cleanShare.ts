@@ -12,7 +12,7 @@ import type { LinkOutcome } from './LinkOutcome';
 /** An older share did not open the app, and the clipboard may hold newer content by now. */
 const MAX_COPIED_SHARE_AGE_MS = 60_000;
 
-/** Cleans, records and copies one shared link. Repeating it changes nothing. */
+/** Cleans, records and copies one shared link. Repeating it adds no record. */
 export async function cleanShare(
   dependencies: Dependencies,
   share: PendingShare,
@@ -25,7 +25,9 @@ export async function cleanShare(
 
   const { cleaned, removals } = cleanUrl(link.url);
   const nowMs = clock.getTimeMs();
-  const isCopied = nowMs - share.receivedAtMs <= MAX_COPIED_SHARE_AGE_MS;
+  // The age is negative after the clock is set back.
+  const isCopied =
+    Math.abs(nowMs - share.receivedAtMs) <= MAX_COPIED_SHARE_AGE_MS;
 
   const linkId = await writeHistory(dependencies, async transaction => {
     if (isCopied) {

@@ -34,16 +34,20 @@ export async function importScreenshots(
     }
   }
 
-  const { newAssets, nextCursor } =
+  const scan =
     access === 'full'
-      ? await scanAllScreenshots(dependencies, trigger === 'user')
-      : await scanSelectedScreenshots(dependencies);
+      ? scanAllScreenshots(dependencies, trigger === 'user')
+      : scanSelectedScreenshots(dependencies);
 
-  // Android lists nothing, without an error, once access is revoked.
+  // Once access is revoked, iOS rejects and Android lists nothing, so neither
+  // outcome counts until the access is confirmed.
+  await Promise.allSettled([scan]);
   if ((await refreshPhotoAccess(dependencies)) !== access) {
+    importStore.setState({ hasBacklog: false });
     return;
   }
 
+  const { newAssets, nextCursor } = await scan;
   const importedAt = toTimestamp(clock.getTimeMs());
   await writeHistory(dependencies, async transaction => {
     for (const asset of newAssets.slice(0, IMPORT_BATCH_SIZE)) {

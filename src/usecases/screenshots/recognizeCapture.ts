@@ -7,6 +7,7 @@ import {
   writeFailCount,
   type PendingCapture,
 } from '../../repositories/recognitionRepository';
+import type { Detection } from '../../types/detection';
 import { logError } from '../../utils/logError';
 import type { Dependencies } from '../createDependencies';
 import { watchBackground } from '../watchBackground';
@@ -15,39 +16,42 @@ import { canReadPhotos, refreshPhotoAccess } from './refreshPhotoAccess';
 
 export const RECOGNITION_TIMEOUT_MS = 30_000;
 
-/** Resolves to null when the recognizer rejects or times out. A late result is discarded. */
-async function recognizeText(
-  { photoLibrary, textRecognizer }: Dependencies,
+interface Recognition {
+  text: string;
+  detections: Detection[];
+}
+
+/** Resolves to null on an error or a timeout. A late result is discarded. */
+async function recognizeAsset(
+  { getRegionCode, photoLibrary, textRecognizer }: Dependencies,
   assetId: string,
-): Promise<string | null> {
+): Promise<Recognition | null> {
   try {
-    const { text } = await pTimeout(
+    const result = await pTimeout(
       textRecognizer.recognize(photoLibrary.getImageUri(assetId)),
       { milliseconds: RECOGNITION_TIMEOUT_MS },
     );
-    return text.trim();
+    const text = result.text.trim();
+    return { text, detections: detectItems(text, getRegionCode()) };
   } catch (error) {
-    logError('textRecognizer.recognize', error);
+    logError('recognizeAsset', error);
     return null;
   }
 }
 
-async function saveText(
-  dependencies: Dependencies,
-  captureId: string,
-  text: string,
-): Promise<void> {
-  const detections = detectItems(text, dependencies.getRegionCode());
-  await writeHistory(dependencies, transaction =>
-    saveRecognition(transaction, captureId, text, detections),
-  );
+async function isAssetSelected(
+  { photoLibrary }: Dependencies,
+  assetId: string,
+): Promise<boolean> {
+  const assets = await photoLibrary.listScreenshotsSince(0);
+  return assets.some(asset => asset.id === assetId);
 }
 
 /**
  * Makes one attempt to read `capture`. The attempt is counted before the
  * recognizer is called, so an image that crashes the app ends as failed. It is
- * uncounted, and the capture stays pending, when the image is not the cause:
- * the app left the foreground or lost photo access.
+ * uncounted when the image is not the cause: the app left the foreground, lost
+ * access to the photo or could not store the result.
  */
 export async function recognizeCapture(
   dependencies: Dependencies,
@@ -69,19 +73,34 @@ export async function recognizeCapture(
   const watch = watchBackground(lifecycle, () => {
     uncountAttempt().catch(error => logError('writeFailCount', error));
   });
-  let text: string | null;
+  let recognition: Recognition | null;
   try {
     await writeFailCount(database, capture.id, capture.failCount + 1);
-    text = await recognizeText(dependencies, capture.assetId);
+    recognition = await recognizeAsset(dependencies, capture.assetId);
   } finally {
     watch.stop();
   }
 
-  if (text !== null) {
-    return saveText(dependencies, capture.id, text);
+  if (recognition) {
+    const { text, detections } = recognition;
+    return writeHistory(dependencies, transaction =>
+      saveRecognition(transaction, capture.id, text, detections),
+    ).catch(async error => {
+      await uncountAttempt();
+      throw error;
+    });
   }
-  const hasAccess = canReadPhotos(await refreshPhotoAccess(dependencies));
-  return hasAccess && !watch.hasEnteredBackground
-    ? markFailed()
-    : uncountAttempt();
+
+  const access = await refreshPhotoAccess(dependencies);
+  if (!canReadPhotos(access) || watch.hasEnteredBackground) {
+    return uncountAttempt();
+  }
+  if (
+    access === 'limited' &&
+    !(await isAssetSelected(dependencies, capture.assetId))
+  ) {
+    // It is still marked, because a pending capture would be read again at once.
+    await uncountAttempt();
+  }
+  return markFailed();
 }

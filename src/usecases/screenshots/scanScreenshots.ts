@@ -36,7 +36,13 @@ async function scanFirstBatch(
   nowMs: number,
 ): Promise<ScreenshotScan> {
   const assets = await photoLibrary.listNewestScreenshots(IMPORT_BATCH_SIZE);
-  const minimumMs = assets[IMPORT_BATCH_SIZE - 1]?.createdAtMs ?? 0;
+  const oldestMs = assets.at(-1)?.createdAtMs ?? nowMs;
+  // A short batch leaves room for late arrivals. It does not prove that nothing
+  // older exists: iOS searches only the newest photos.
+  const minimumMs =
+    assets.length < IMPORT_BATCH_SIZE
+      ? Math.min(oldestMs, nowMs - RESCAN_OVERLAP_MS)
+      : oldestMs;
   return {
     newAssets: await filterNewAssets(database, assets),
     nextCursor: { minimumMs, scannedAtMs: nowMs },
