@@ -45,6 +45,7 @@ export const SectionedList = <Item,>({
   return (
     <FlashList
       ref={list}
+      tabIndex={0}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
