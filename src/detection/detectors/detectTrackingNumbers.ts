@@ -1,4 +1,4 @@
-import { isCardNumberOrImei } from '../evidence/checkDigits';
+import { hasUpsCheckDigit, isCardNumberOrImei } from '../evidence/checkDigits';
 import { hasQuantityContext } from '../evidence/quantities';
 import {
   CARRIER_NAMES,
@@ -30,6 +30,7 @@ const NUMBER_CONTINUATION_BEFORE =
 const BASELINE_SHAPE = /^(?:\d{12}|\d{15}|\d{20}|\d{22})$/;
 const PREFIXED_SHAPE = /^[A-Z]{2,4}\d{12,20}(?:[A-Z]{2})?$/;
 const PHONE_SHAPE = /^\d{10,11}$/;
+const MISREAD_UPS_NUMBER = /^(?:12(?=.*[A-Z])|[IL]Z)([A-Z\d]{16})$/;
 const PRICE = /\d[.,]\d\d\b/;
 const CLOCK_TIMES = /^(?:(?:[01]\d|2[0-3])[0-5]\d ?){3,}$/;
 const CARRIER_NAME = new RegExp(
@@ -40,6 +41,13 @@ const CARRIER_BEFORE = new RegExp(
   `${CARRIER_NAME.source}(?: [a-z]+)?[ :#(-]+$`,
   'i',
 );
+
+/** Upper case without spaces. A misread `1Z` is restored if the check digit confirms it. */
+function normalizeTrackingNumber(value: string): string {
+  const trackingNumber = removeWhitespace(value).toUpperCase();
+  const serial = MISREAD_UPS_NUMBER.exec(trackingNumber)?.[1];
+  return serial && hasUpsCheckDigit(serial) ? `1Z${serial}` : trackingNumber;
+}
 
 function findFormat(
   formats: TrackingFormat[],
@@ -107,7 +115,7 @@ export function detectTrackingNumbers(screen: Screen): Candidate[] {
   const namedCarrier = findNamedCarrier(screen.text);
 
   function isTrackingNumber(span: TextSpan): boolean {
-    if (findFormat(DISTINCTIVE_FORMATS, removeWhitespace(span.text))) {
+    if (findFormat(DISTINCTIVE_FORMATS, normalizeTrackingNumber(span.text))) {
       return true;
     }
     const label = screen.labeledTokens.get(span.startIndex)?.label;
@@ -118,7 +126,7 @@ export function detectTrackingNumbers(screen: Screen): Candidate[] {
 
   return [...spans.filter(isTrackingNumber), ...labeledSpans].map(
     ({ text, startIndex, endIndex }) => {
-      const normalized = removeWhitespace(text).toUpperCase();
+      const normalized = normalizeTrackingNumber(text);
       const carrier =
         findFormat(DISTINCTIVE_FORMATS, normalized)?.carrier ??
         namedCarrier ??

@@ -38,7 +38,7 @@ export const TERMS_BY_ROLE: Record<LabelRole, string[]> = {
     验证码, 驗證碼, 校验码, 动态码, 取件码, 認証コード, 確認コード, 認証番号, ワンタイムパスワード,
     인증번호, 인증 번호, 인증코드, رمز, कोड, ओटीपी, รหัส`),
   reference: parseList(`
-    ref, reference, confirmation, conf, locator, record locator, pnr, rma, utr, rrn,
+    ref, reference, identifier, confirmation, conf, locator, record locator, pnr, rma, utr, rrn,
     gift card number, e ticket, eticket, meeting id, webinar id, conference id,
     référence, referencia, referência, localizador, riferimento, referenz, buchungsnummer,
     buchungscode, bestellnummer, auftragsnummer, rechnungsnummer, reservierungsnummer,
