@@ -10,7 +10,7 @@ const FULL_WIDTH_ASCII = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 const WHITESPACE_RUN = /[ \n]{2,}/g;
 
-export interface NormalizedText {
+interface NormalizedText {
   text: string;
   /** Maps an index of `text` to the index of the same character in the source. */
   getSourceIndex: (index: number) => number;
