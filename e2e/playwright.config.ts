@@ -25,7 +25,7 @@ export default defineConfig({
     launchOptions: chromiumLaunchOptions,
   },
   webServer: {
-    command: `npm run dev -- --mode test --host ${HOST} --port ${port} --strictPort`,
+    command: `npm run dev -- --mode test --force --host ${HOST} --port ${port} --strictPort`,
     cwd: PROJECT_DIRECTORY,
     url: baseURL,
   },

@@ -64,11 +64,9 @@ export const ToastArea = ({ bottomInset, children }: ToastAreaProps) => {
 
   /** Observes each touch and declines to become its responder. */
   function handleTouchStart({ nativeEvent }: GestureResponderEvent): boolean {
-    const { pageY } = nativeEvent;
-    content.current?.measure((_x, _y, _width, height, _pageX, top) => {
-      const isCovered = pageY > top + height - bottomInset - COVERED_HEIGHT;
-      coveredTouchTimeMs.current = isCovered ? Date.now() : 0;
-    });
+    const bottom = content.current?.getBoundingClientRect().bottom ?? Infinity;
+    const isCovered = nativeEvent.pageY > bottom - bottomInset - COVERED_HEIGHT;
+    coveredTouchTimeMs.current = isCovered ? Date.now() : 0;
     return false;
   }
 
