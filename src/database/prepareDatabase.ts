@@ -2,7 +2,7 @@ import type { SqlConnection } from '../types/sql';
 import { SCHEMA_REVISIONS, type SchemaRevision } from './schemaRevisions';
 
 /** Settings that last for one connection. None of them writes to the file. */
-export const CONNECTION_PRAGMAS = [
+const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA secure_delete = ON',
   // Keeps the copy that VACUUM makes of users' text out of temporary files.

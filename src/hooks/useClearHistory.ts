@@ -6,7 +6,7 @@ import { useFailureToast } from './useFailureToast';
 /** Returns the function that asks for confirmation and then clears the unpinned history. */
 export function useClearHistory(): () => Promise<void> {
   const dependencies = useDependencies();
-  const { showToast } = useToastControls();
+  const { showToast, dismissToast } = useToastControls();
   const createFailureHandler = useFailureToast();
 
   return async () => {
@@ -17,6 +17,8 @@ export function useClearHistory(): () => Promise<void> {
       confirmLabel: 'Clear history',
     });
     if (isConfirmed) {
+      // Clearing purges the deleted records, so Undo could not restore them.
+      dismissToast('deletion');
       await clearUnpinnedHistory(dependencies).then(
         () => showToast({ message: 'History cleared' }),
         createFailureHandler('clearUnpinnedHistory'),

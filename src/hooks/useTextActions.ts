@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDependencies } from '../context/DependenciesContext';
 import { useToastControls } from '../context/ToastProvider';
-import { copyOriginalLink } from '../usecases/links/copyOriginalLink';
+import { copyOriginalLink, copyValue } from '../usecases/links/writeClipboard';
 import { logError } from '../utils/logError';
 import { useFailureToast } from './useFailureToast';
 
@@ -12,10 +12,18 @@ export function useTextActions() {
   const createFailureHandler = useFailureToast();
 
   return useMemo(() => {
-    const { clipboard, externalActions, haptics } = dependencies;
+    const { externalActions, haptics } = dependencies;
+
+    // The text is on the clipboard even when the stored hash cannot be updated.
+    function writeText(text: string): void {
+      copyValue(dependencies, text).catch(error =>
+        logError('copyValue', error),
+      );
+    }
+
     return {
       copyText(text: string) {
-        clipboard.writeText(text);
+        writeText(text);
         haptics.playSuccess();
         showToast({ message: 'Copied' });
       },
@@ -32,7 +40,7 @@ export function useTextActions() {
       openUrl(url: string, fallbackText: string) {
         externalActions.openUrl(url).catch(error => {
           logError('externalActions.openUrl', error);
-          clipboard.writeText(fallbackText);
+          writeText(fallbackText);
           showToast({
             message: 'No app could open this, so it was copied instead.',
             tone: 'info',

@@ -13,7 +13,7 @@ import { readClipboardHash } from '../../repositories/appStateRepository';
 import { findLink } from '../../repositories/linkRepository';
 import { deleteRecord, purgeDeletions } from '../history/deleteRecord';
 import { updateSetting } from '../updateSetting';
-import { copyOriginalLink } from './copyOriginalLink';
+import { copyOriginalLink, copyValue } from './writeClipboard';
 
 const warnings = captureWarnings();
 let app: TestApp;
@@ -155,6 +155,12 @@ describe('a restored original', () => {
 
   it('keeps the row', async () => {
     expect(await app.listValues()).toEqual([CLEAN_LINK]);
+  });
+
+  it('is cleaned when copied again after the app copied another value', async () => {
+    await copyValue(app.dependencies, 'K7QX2M');
+    await app.copyAndReopen(TRACKED_LINK);
+    expect(clipboard.text).toBe(CLEAN_LINK);
   });
 
   it.each(['reopen', 'launch'] as const)(

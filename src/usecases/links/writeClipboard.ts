@@ -10,3 +10,12 @@ export async function copyOriginalLink(
   clipboard.writeText(original);
   await writeClipboardHash(database, sha256(original));
 }
+
+/** Copies any other text. The link that it replaces is cleaned if the user copies it again. */
+export async function copyValue(
+  { clipboard, database }: Dependencies,
+  text: string,
+): Promise<void> {
+  clipboard.writeText(text);
+  await writeClipboardHash(database, null);
+}
