@@ -6,6 +6,18 @@ import {
   type DevicePhoto,
 } from './deviceState';
 
+/** What iOS loads without `include`: a nil array reports index 0 for any field. */
+const OPTIONAL_FIELDS = [
+  'albums',
+  'fileExtension',
+  'filename',
+  'fileSize',
+  'imageSize',
+  'location',
+  'playableDuration',
+  'sourceType',
+];
+
 function toEdge(photo: DevicePhoto, timestamp: number, subTypes: string[]) {
   const image = { uri: getPhotoUri(photo) };
   return { node: { id: photo.id, timestamp, subTypes, image } };
@@ -23,7 +35,8 @@ const iosModule = {
   addListener() {},
   removeListeners() {},
 
-  async getPhotos({ first, fromTime = 0 }) {
+  async getPhotos({ first, fromTime = 0, include = OPTIONAL_FIELDS }) {
+    device.loadedPhotoFields = include;
     if (device.photoAccess === 'notAsked') {
       device.photoPromptCount++;
       device.photoAccess = device.photoPromptAnswer;

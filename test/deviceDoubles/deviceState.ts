@@ -26,6 +26,7 @@ export const isIos = Platform.OS === 'ios';
 export function createDeviceState() {
   return {
     androidApiLevel: 35,
+    iosVersion: '26.0',
     regionCode: 'US',
     systemColorScheme: 'light',
     colorSchemeOverride: 'auto',
@@ -41,6 +42,8 @@ export function createDeviceState() {
     /** The option that the user picks in the next permission prompt. */
     photoPromptAnswer: 'full' as PhotoAccess,
     photoPromptCount: 0,
+    /** iOS: the optional fields that the last photo query loaded per photo. */
+    loadedPhotoFields: [] as string[],
 
     pendingShares: [] as PendingShare[],
     databaseDirectoryNames: [] as string[],

@@ -23,6 +23,9 @@ export async function queryPhotos(filter: PhotoFilter): Promise<PhotoNode[]> {
   const { edges } = await CameraRoll.getPhotos({
     assetType: 'Photos',
     first: UNLIMITED_COUNT,
+    // Without `include`, iOS loads every optional field of every photo, and
+    // raises a native exception for a photo that was synced from a computer.
+    include: [],
     ...filter,
   });
   return edges.map(edge => edge.node);

@@ -72,7 +72,15 @@ test('builds the URI that camera-roll reports', async () => {
   expect(photoLibrary.getImageUri(photo.id)).toBe(photo.image.uri);
 });
 
-if (!isIos) {
+if (isIos) {
+  test('loads no location, album or file name', async () => {
+    addPhoto();
+
+    await photoLibrary.listNewestScreenshots(30);
+
+    expect(device.loadedPhotoFields).toEqual([]);
+  });
+} else {
   test.each(['Screenshots', 'ScreenCapture', 'screen_shots', '截屏'])(
     'reads the album %s',
     async albumTitle => {
