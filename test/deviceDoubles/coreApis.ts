@@ -34,11 +34,9 @@ export function resetCoreApis(): void {
     return { action: 'sharedAction' };
   };
   Alert.alert = jest.fn();
-  if (!isIos) {
-    Object.defineProperty(Platform, 'Version', {
-      get: () => device.androidApiLevel,
-    });
-  }
+  Object.defineProperty(Platform, 'Version', {
+    get: () => (isIos ? device.iosVersion : device.androidApiLevel),
+  });
 }
 
 export function setAppState(appState: string): void {

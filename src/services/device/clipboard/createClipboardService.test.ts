@@ -51,6 +51,12 @@ test('reports a paste prompt on iOS only', () => {
   expect(clipboard.hasPastePrompt).toBe(isIos);
 });
 
+test('has no paste prompt on iOS 15', () => {
+  device.iosVersion = '15.8.3';
+
+  expect(createClipboardService().hasPastePrompt).toBe(false);
+});
+
 if (isIos) {
   test('shows no prompt for text without a link', async () => {
     device.clip = { text: 'a password' };

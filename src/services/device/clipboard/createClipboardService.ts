@@ -5,6 +5,8 @@ import type { ClipboardService } from '../../ClipboardService';
 import { createAndroidClipboardReader } from './createAndroidClipboardReader';
 import { readIosClipboard } from './readIosClipboard';
 
+const PASTE_PROMPT_IOS_VERSION = 16;
+
 export function createClipboardService(): ClipboardService {
   const isIos = Platform.OS === 'ios';
   const readClipboard = isIos
@@ -12,7 +14,9 @@ export function createClipboardService(): ClipboardService {
     : createAndroidClipboardReader();
 
   return {
-    hasPastePrompt: isIos,
+    hasPastePrompt:
+      isIos &&
+      parseInt(String(Platform.Version), 10) >= PASTE_PROMPT_IOS_VERSION,
 
     async readText() {
       try {
