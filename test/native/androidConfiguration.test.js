@@ -54,6 +54,7 @@ test('the release manifest removes INTERNET', () => {
 test.each([
   ['android:allowBackup', 'false'],
   ['android:dataExtractionRules', '@xml/data_extraction_rules'],
+  ['android:supportsRtl', 'false'],
 ])('the application sets %s to %s', (attributeName, expected) => {
   expect(listAttributes(manifest, 'application', attributeName)).toEqual([
     expected,

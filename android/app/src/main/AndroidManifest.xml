@@ -33,6 +33,7 @@
         </intent>
     </queries>
 
+    <!-- The app is in English only, and its swipes and animations are not mirrored. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -40,7 +41,7 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/Theme.Winnow"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 
