@@ -41,7 +41,7 @@ export const App = ({ services }: { services: PlatformServices }) => {
       {startup.status === 'ready' ? (
         <StartedApp dependencies={startup.dependencies} />
       ) : (
-        <AppearanceProvider appearance={services.appearance} mode="system">
+        <AppearanceProvider appearance={services.appearance}>
           {startup.status === 'failed' ? (
             <StartupErrorScreen
               needsUpdate={startup.needsUpdate}

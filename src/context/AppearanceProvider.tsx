@@ -13,7 +13,8 @@ import { useRequiredContext } from './useRequiredContext';
 
 interface AppearanceProviderProps {
   appearance: SystemAppearance;
-  mode: ThemeMode;
+  /** Omitted until the settings are loaded, which leaves the native theme as it is. */
+  mode?: ThemeMode;
   children: ReactNode;
 }
 
@@ -28,9 +29,13 @@ export const AppearanceProvider = ({
     appearance.subscribe,
     appearance.getColorScheme,
   );
-  const scheme = mode === 'system' ? systemScheme : mode;
+  const scheme = mode === undefined || mode === 'system' ? systemScheme : mode;
 
-  useEffect(() => appearance.setThemeMode(mode), [appearance, mode]);
+  useEffect(() => {
+    if (mode) {
+      appearance.setThemeMode(mode);
+    }
+  }, [appearance, mode]);
 
   return (
     <SchemeContext value={scheme}>

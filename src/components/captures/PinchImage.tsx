@@ -9,6 +9,9 @@ import type { Size } from '../../types/geometry';
 /** The space between the fitted image and its frame. */
 export const IMAGE_MARGIN = spacing.md;
 
+/** Android downsamples unless told not to, but it cannot draw a much larger bitmap than this. */
+const MAX_FULL_SIZE_PIXELS = 16_000_000;
+
 interface PinchImageProps {
   uri: string;
   pixelSize: Size;
@@ -29,6 +32,7 @@ export const PinchImage = ({ uri, pixelSize, frame }: PinchImageProps) => {
     (frame.height - 2 * IMAGE_MARGIN) / size.height,
   );
   const { gesture, zoomStyle } = useZoomGesture(size, frame, fitScale);
+  const isOversized = pixelSize.width * pixelSize.height > MAX_FULL_SIZE_PIXELS;
   const outline = {
     borderColor: usePalette().border,
     borderWidth: 1 / fitScale,
@@ -46,7 +50,12 @@ export const PinchImage = ({ uri, pixelSize, frame }: PinchImageProps) => {
           testID="zoomed-image"
           style={[styles.image, position, zoomStyle]}
         >
-          <Image source={{ uri }} alt="Screenshot" style={[size, outline]} />
+          <Image
+            source={{ uri }}
+            alt="Screenshot"
+            resizeMethod={isOversized ? 'resize' : 'none'}
+            style={[size, outline]}
+          />
         </Animated.View>
       </View>
     </GestureDetector>
