@@ -138,6 +138,18 @@ describe('deleting an item', () => {
     expect(listRowValues()).toEqual([CODE, PHONE]);
   });
 
+  test('can still be undone after an Undo that failed to save', async () => {
+    await deleteRow(CODE);
+    const restoreWrites = rejectWrites();
+    await pressButton('Undo');
+    expectLoggedFailure();
+    restoreWrites();
+
+    await pressButton('Undo');
+
+    expect(listRowValues()).toEqual([CODE, PHONE]);
+  });
+
   test('shows an error and keeps the row when the save fails', async () => {
     rejectWrites();
 

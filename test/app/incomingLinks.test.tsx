@@ -208,6 +208,16 @@ describe('a share', () => {
     expect(listRowValues()).toEqual(['news.example/p', LINK_TITLE]);
   });
 
+  test('returns to an earlier Link detail instead of stacking another', async () => {
+    await launchWithShare(TRACKED_URL);
+    await shareToRunningApp(CLEAN_URL);
+    await shareToRunningApp('https://news.example/p?gclid=Z9');
+
+    await pressButton('Back');
+
+    expect(getHeading('Lifted')).toBeOnTheScreen();
+  });
+
   test('opens over another screen, which Back returns to', async () => {
     await launchApp();
     await pressButton('Settings');

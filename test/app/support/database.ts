@@ -10,9 +10,10 @@ export function countStoredRows(table: string): number {
   return values[0][0];
 }
 
-/** Makes SQLite reject every write, as it does on a full disk. */
-export function rejectWrites(): void {
+/** Makes every write fail, as on a full disk, until the returned function is called. */
+export function rejectWrites(): () => void {
   device.sqlite.run('PRAGMA query_only = ON');
+  return () => device.sqlite.run('PRAGMA query_only = OFF');
 }
 
 /** Makes every statement fail until the returned function is called. */
