@@ -36,8 +36,26 @@ export function useRecordActions() {
   const { showToast } = useToastControls();
   const createFailureHandler = useFailureToast();
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    function offerUndo(message: string): void {
+      showToast({
+        slot: 'deletion',
+        tone: 'info',
+        message,
+        onUndo: () =>
+          undoDeletions(dependencies).catch(error => {
+            offerUndo(message);
+            createFailureHandler('undoDeletions')(error);
+          }),
+        // The next launch purges whatever this leaves marked.
+        onExpire: () =>
+          purgeDeletions(dependencies).catch(error =>
+            logError('purgeDeletions', error),
+          ),
+      });
+    }
+
+    return {
       togglePin(record: HistoryRecord) {
         const isPinned = record.pinnedAt === null;
         dependencies.haptics.playSelection();
@@ -52,27 +70,13 @@ export function useRecordActions() {
         try {
           const deletion = await deleteRecord(dependencies, record);
           dependencies.haptics.playSelection();
-          showToast({
-            slot: 'deletion',
-            tone: 'info',
-            message: describeDeletion(record, deletion),
-            onUndo: () =>
-              undoDeletions(dependencies).catch(
-                createFailureHandler('undoDeletions'),
-              ),
-            // The next launch purges whatever this leaves marked.
-            onExpire: () =>
-              purgeDeletions(dependencies).catch(error =>
-                logError('purgeDeletions', error),
-              ),
-          });
+          offerUndo(describeDeletion(record, deletion));
           return true;
         } catch (error) {
           createFailureHandler('deleteRecord')(error);
           return false;
         }
       },
-    }),
-    [createFailureHandler, dependencies, showToast],
-  );
+    };
+  }, [createFailureHandler, dependencies, showToast]);
 }

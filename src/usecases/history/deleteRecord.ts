@@ -45,13 +45,21 @@ function takePendingDeletions({ historyStore }: Dependencies): RecordKey[] {
   return pendingDeletions;
 }
 
+/** When the write fails, the deletions stay pending, so Undo can be tried again. */
 export async function undoDeletions(dependencies: Dependencies): Promise<void> {
   const records = takePendingDeletions(dependencies);
-  await writeHistory(dependencies, async transaction => {
-    for (const record of records) {
-      await writeDeletionMark(transaction, record, null);
-    }
-  });
+  try {
+    await writeHistory(dependencies, async transaction => {
+      for (const record of records) {
+        await writeDeletionMark(transaction, record, null);
+      }
+    });
+  } catch (error) {
+    dependencies.historyStore.setState(({ pendingDeletions }) => ({
+      pendingDeletions: [...records, ...pendingDeletions],
+    }));
+    throw error;
+  }
   // Recognition skips a pending capture while it is marked.
   recognizePendingCaptures(dependencies);
 }
