@@ -9,7 +9,7 @@ const ES_MODULE_PACKAGE_PREFIXES = [
   'yocto-queue',
 ];
 
-function createProject(displayName, platform, testMatch) {
+function createProject(displayName, platform, testMatch, ignoredPaths = []) {
   return {
     displayName,
     testMatch,
@@ -21,27 +21,30 @@ function createProject(displayName, platform, testMatch) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      '<rootDir>/test/native/',
+      ...ignoredPaths,
+    ],
     transformIgnorePatterns: [
       `node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`,
     ],
   };
 }
 
+const DEVICE_SERVICES = '<rootDir>/src/services/device/';
+
 // Tests that render or call a platform API run once per platform; the rest run once.
 const PLATFORM_TESTS = [
   '<rootDir>/{src,test}/**/*.test.tsx',
-  '<rootDir>/src/services/device/**/*.test.ts',
+  `${DEVICE_SERVICES}**/*.test.ts`,
 ];
-const LOGIC_TESTS = [
-  '<rootDir>/{src,test,dev}/**/*.test.ts',
-  '!<rootDir>/src/services/device/**',
-];
+const LOGIC_TESTS = ['<rootDir>/{src,test,dev}/**/*.test.ts'];
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createProject('logic', 'ios', LOGIC_TESTS),
+    createProject('logic', 'ios', LOGIC_TESTS, [DEVICE_SERVICES]),
     createProject('ios', 'ios', PLATFORM_TESTS),
     createProject('android', 'android', PLATFORM_TESTS),
   ],
