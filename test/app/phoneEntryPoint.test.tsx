@@ -1,27 +1,56 @@
-import { device, resetDevice, shareToApp } from '../deviceDoubles';
-import { render, screen } from '@testing-library/react-native';
+import {
+  device,
+  moveToBackground,
+  moveToForeground,
+  resetDevice,
+  shareToApp,
+} from '../deviceDoubles';
+import { act, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import './support/consoleGuard';
 import { CLEAN_URL, TRACKED_URL } from './support/samples';
 import './support/timers';
 
-beforeEach(resetDevice);
+let registeredName;
+let PhoneApp;
 
-test('the component that index.js registers cleans a shared link', async () => {
+beforeAll(async () => {
+  await resetDevice();
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
-  const [registeredName, getComponent] = registerComponent.mock.lastCall;
-  const PhoneApp = getComponent();
+  const [name, getComponent] = registerComponent.mock.lastCall;
+  registeredName = name;
+  PhoneApp = getComponent();
+});
+
+beforeEach(resetDevice);
+
+test('index.js registers the name that the native projects launch', () => {
+  expect(registeredName).toBe(appName);
+});
+
+test('the phone app cleans a link that is shared while it is closed', async () => {
   shareToApp(TRACKED_URL);
 
   await render(<PhoneApp />);
 
-  expect(registeredName).toBe(appName);
   expect(
     await screen.findByRole('heading', { name: '2 trackers removed' }),
   ).toBeOnTheScreen();
   expect(screen.getByText(CLEAN_URL)).toBeOnTheScreen();
   expect(device.clip).toEqual({ text: CLEAN_URL });
   expect(device.pendingShares).toEqual([]);
+});
+
+test('the phone app cleans a link that is copied while it is in the background', async () => {
+  await render(<PhoneApp />);
+  await screen.findByText('Nothing lifted yet');
+  await act(async () => moveToBackground());
+  device.clip = { text: TRACKED_URL };
+
+  await act(async () => moveToForeground());
+
+  expect(await screen.findByText(/^Removed 2/)).toBeOnTheScreen();
+  expect(device.clip).toEqual({ text: CLEAN_URL });
 });
