@@ -44,6 +44,7 @@ export type Topic =
   | 'commerce'
   | 'technical'
   | 'media'
+  | 'lottery'
   | 'wifi'
   | 'meeting'
   | 'gift'

@@ -3,6 +3,7 @@ import {
   BUILDING_WORDS,
   CANADIAN_PROVINCE_CODES,
   NAME_PARTICLES,
+  NON_TOWN_WORDS,
   UNIT_WORDS,
   US_STATE_CODES,
 } from '../tables/addressTerms';
@@ -16,9 +17,13 @@ const SEPARATOR = ',?\\s';
 const END = `(?![${LETTERS}\\d]|[-.,:/]\\d)`;
 const PARTICLE = createAlternation(NAME_PARTICLES);
 export const NAME_WORD = `(?:[A-ZÀ-Þ][${LETTERS}'-]{0,24}\\.?|${PARTICLE}(?= ))`;
-const TOWN = `${NAME_WORD}(?: ${NAME_WORD}){0,2}`;
+/** Only an abbreviation keeps its full stop, so a town does not run into the next sentence. */
+const TOWN_WORD = `(?:(?:Ste?|Mt|Ft|Pt|[NSEW])\\.|(?!${createAlternation(
+  NON_TOWN_WORDS,
+)}\\b)${NAME_WORD}(?<!\\.))`;
+const TOWN = `${TOWN_WORD}(?: ${TOWN_WORD}){0,2}`;
 
-const US_STATE = createAlternation(US_STATE_CODES);
+const US_STATE = createAlternation([...US_STATE_CODES, 'D\\.C\\.']);
 const AUSTRALIAN_STATE = createAlternation(AUSTRALIAN_STATES);
 const PROVINCE = createAlternation(CANADIAN_PROVINCE_CODES);
 const ZIP = '\\d{5}(?:-\\d{4})?';
@@ -49,7 +54,7 @@ const DIRECTION = new RegExp(
 );
 const UNITS_AFTER = new RegExp(`(?:\\.?${SEPARATOR}${UNIT}${END}){1,2}`, 'iy');
 const UNITS_BEFORE = new RegExp(
-  `(?:\\b${UNIT}${SEPARATOR}(?:${BUILDING}${SEPARATOR})?){1,2}$|\\b(?:no\\.?|unit|shop|flat|apt|suite) $`,
+  `(?:\\b${UNIT}(?: - |${SEPARATOR})(?:${BUILDING}${SEPARATOR})?){1,2}$|\\b(?:no\\.?|unit|shop|flat|apt|suite) $`,
   'i',
 );
 const BUILDING_BEFORE = new RegExp(`\\b${BUILDING}${SEPARATOR}$`, 'i');
@@ -66,7 +71,7 @@ const EUROPEAN_LOCALITY = new RegExp(
 const OTHER_LOCALITIES = [
   `(?:,\\s|\\s(?=${TOWN},))${TOWN}(?:,\\s${TOWN}){0,3}(?:,? | - )${NUMERIC_POSTCODE}${END}`,
   `${SEPARATOR}${TOWN},? (?:${US_STATE}|${AUSTRALIAN_STATE}|${PROVINCE})${END}`,
-  `, ${TOWN}(?<!\\.)(?=[.,!?\\n]|$| [a-z(])`,
+  `(?:, ${TOWN}){1,2}(?<!\\.)(?=[.,!?\\n]|$| [a-z(])`,
 ].map(source => new RegExp(`\\.?${source}`, 'y'));
 
 /** The route number, direction and units after a street name: ` 12 NW, Suite 3`. */

@@ -20,6 +20,11 @@ test.each([
   '310 rue Sainte-Anne, Québec, QC G1R 3X3',
   '4/18 Wattle Cres, Glebe NSW 2037',
   'Lindenstraße 7, 10969 Berlin',
+  '48 1/2 Linden Ave, Salem, OR 97301',
+  '48 Linden Ave NW, Washington, D.C. 20001',
+  '48 Linden Ave, St. Paul, MN',
+  '48 Linden Road, Clifton, Bristol',
+  'Suite 500 - 120 King St W, Toronto, ON M5H 1A1',
 ])('finds the whole address %j', value => {
   expect(detectItems(`Deliver to\n${value}\nLeave at the door`)).toMatchObject([
     { kind: 'address', value },
@@ -30,6 +35,9 @@ test.each([
   ["we're at 48 Linden Ave. Come up", '48 Linden Ave'],
   ['its 48 linden street btw', '48 linden street'],
   ['0.4 mi 48 Linden Ave', '48 Linden Ave'],
+  ['See you at 48 Linden Ave, Salem. Reply C', '48 Linden Ave, Salem'],
+  ['48 Linden Ave, Tuesday at 5', '48 Linden Ave'],
+  ['party at 48 Linden st apt 3', '48 Linden st apt 3'],
 ])('finds the address in the sentence %j', (text, value) => {
   expect(detectItems(text)).toMatchObject([{ kind: 'address', value }]);
 });
@@ -41,6 +49,7 @@ test.each([
   ['a title', 'Watch the trailer\n13 Harrow Lane'],
   ['a direction', 'Take exit 9 Linden Avenue'],
   ['a time', '10:15 Linden Avenue'],
+  ['a ranking', '1 Harrow Lane\n2 Linden Avenue'],
 ])('finds no address in %s', (_name, text) => {
   expect(detectItems(text)).toEqual([]);
 });

@@ -14,6 +14,8 @@ test.each([
     'desk@mail.\nexample.org',
     'desk@mail.example.org',
   ],
+  ['Email :desk@example.org', 'desk@example.org', 'desk@example.org'],
+  ['desk@example.org.Thanks', 'desk@example.org', 'desk@example.org'],
 ])('finds the email address in %j', (text, value, normalized) => {
   expect(detectItems(text)).toMatchObject([
     { kind: 'email', value, normalized },
@@ -25,6 +27,7 @@ test.each([
   ['an image file', 'logo@2x.png'],
   ['a masked address', 'Sent to d***k@example.org'],
   ['a payment handle', 'teastall@okbank'],
+  ['a truncated address', 'desk@example.co...'],
 ])('finds no email address in %s', (_name, text) => {
   expect(detectItems(text)).toEqual([]);
 });

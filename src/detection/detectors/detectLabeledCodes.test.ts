@@ -73,6 +73,23 @@ describe('a label and its value', () => {
     ['in German', 'Ihr Sicherheitscode lautet 771930', '771930'],
     ['in Russian', 'Ваш код: 5528', '5528'],
     ['in Chinese', '您的验证码是771930，请勿泄露', '771930'],
+    [
+      'above a sentence that refers to it',
+      '604417\nUse this code to sign in',
+      '604417',
+    ],
+    [
+      'after a warning',
+      'Never share this code. We will not ask for it. 604417',
+      '604417',
+    ],
+    ['after a change', 'Your PIN for voicemail was reset to 5528', '5528'],
+    ['with a prefix and three digits', 'Booking ref: WKD 482', 'WKD 482'],
+    [
+      'with a full stop after its prefix',
+      'Order ID ORD.5528-7730',
+      'ORD.5528-7730',
+    ],
   ])('%s', (_name, text, expectedValue) => {
     expect(getValues(text)).toEqual([`confirmation ${expectedValue}`]);
   });
@@ -106,6 +123,8 @@ describe('no code', () => {
     ['a button above a figure', 'Change PIN\nDaily limit\n2500'],
     ['code as a verb', 'Learn to code\n20418'],
     ['a phone number ending', 'We sent a code to the phone ending in 0187'],
+    ['a title with a year', 'Civil Code 1942'],
+    ['a version below a button', 'PIN\n12.0.1'],
   ])('%s', (_name, text) => {
     expect(getValues(text)).toEqual([]);
   });
@@ -117,6 +136,9 @@ test.each([
   ['Your code\n5 0 8 1 1 3', '508113'],
   ['Passcode: aB3dE9', 'aB3dE9'],
   ['Claim code Q7TX-22MPLA', 'Q7TX-22MPLA'],
+  ['Order 508-113', '508-113'],
+  ['Order G-60441', 'G-60441'],
+  ['Order # 702-5518203-\n9917046', '702-5518203-9917046'],
 ])('normalizes %j to %s', (text, normalized) => {
   expect(detectItems(text)).toMatchObject([{ normalized }]);
 });
@@ -127,6 +149,7 @@ test.each([
   ['Res# 7730912', 'Reservation number'],
   ['Your verification code is 604417', 'Verification code'],
   ['booking id: 7730912', 'Booking ID'],
+  ['Gate code #5528', 'Gate code'],
 ])('captions %j as %s', (text, label) => {
   expect(detectItems(text)).toMatchObject([{ label }]);
 });

@@ -1,4 +1,3 @@
-import { formatCaption } from '../labels/formatCaption';
 import type { Candidate, LabelRole, Screen } from '../types';
 import { createCodeCandidate } from './createCodeCandidate';
 
@@ -7,5 +6,5 @@ const CODE_ROLES: LabelRole[] = ['secret', 'reference', 'subject'];
 export function detectLabeledCodes(screen: Screen): Candidate[] {
   return [...screen.labeledTokens.values()]
     .filter(token => CODE_ROLES.includes(token.label.role))
-    .map(token => createCodeCandidate(token, formatCaption(token.label.text)));
+    .map(token => createCodeCandidate(token, token.label));
 }

@@ -16,6 +16,12 @@ test.each([
   ['Flowers 1-800-555-ROSE', '1-800-555-ROSE'],
   ['To order 800-555-0173', '800-555-0173'],
   ['5550102288', '5550102288'],
+  ['Call 020 7946 0123 24 hours a day', '020 7946 0123'],
+  ['Call +65 6123 4567 9 to 5', '+65 6123 4567'],
+  ['Call +44 20 7946\n0123 today', '+44 20 7946\n0123'],
+  ['Call (206)\n555-0173 today', '(206)\n555-0173'],
+  ['Call 206-555-\n0173 today', '206-555-\n0173'],
+  ['Flowers 1-800-MY-ROSES', '1-800-MY-ROSES'],
 ])('finds the phone number in %j', (text, value) => {
   expect(detectItems(text, 'US')).toMatchObject([{ kind: 'phone', value }]);
 });
@@ -34,6 +40,10 @@ test.each([
   ['a range', 'Normal 500-1500'],
   ['an account number', 'Account number 2065550173'],
   ['a payment card', 'Visa 4242 4242 4242 4242'],
+  ['a number with a misread digit', 'Call +1 (206) 555-O173'],
+  ['a round gain', 'Profit +3 400 000'],
+  ['a lottery draw', 'Lotto\n03 12 25 31 44'],
+  ['a page range', 'Pages 987-1042'],
 ])('finds no phone number in %s', (_name, text) => {
   expect(detectItems(text, 'US')).toEqual([]);
 });
@@ -50,6 +60,12 @@ test.each([
   ['020 7946 0123', 'GB', '+442079460123'],
   ['020 7946 0123', 'US', '02079460123'],
   ['1-800-555-ROSE', 'US', '+18005557673'],
+  ['(415) 555-0187', 'MX', '4155550187'],
+  ['(347) 555-0187', 'IT', '3475550187'],
+  ['+44 020 7946 0123', 'US', '+442079460123'],
+  ['+44 ( 0 ) 20 7946 0123', 'US', '+442079460123'],
+  ['+39 06 5550 0123', 'US', '+390655500123'],
+  ['1-800-555-ROSES', 'US', '+18005557673'],
 ])('normalizes %s in region %s to %s', (text, regionCode, normalized) => {
   expect(detectItems(text, regionCode)).toMatchObject([{ normalized }]);
 });

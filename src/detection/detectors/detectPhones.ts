@@ -1,8 +1,13 @@
 import { isCardNumberOrImei } from '../evidence/checkDigits';
-import { hasQuantityContext, isDate } from '../evidence/quantities';
+import { isNorthAmericanNumber } from '../evidence/phoneShapes';
+import {
+  hasQuantityContext,
+  isClockTimeSeries,
+  isDate,
+} from '../evidence/quantities';
 import { getLinePrefix, isAloneOnScreen } from '../text/spans';
 import type { Candidate, Label, Screen, TextSpan } from '../types';
-import { findPhoneSpans, isNorthAmericanNumber } from './findPhoneSpans';
+import { findPhoneSpans } from './findPhoneSpans';
 import { normalizePhone, resolveNationalPhone } from './normalizePhone';
 
 /** Groupings that are phone numbers whatever the device's region. */
@@ -22,11 +27,12 @@ const KNOWN_NON_PHONES = [
   /^\d{1,3}(?:\.\d{1,3}){3}$/, // IPv4 address
   /^\d{5}-\d{4}$/, // ZIP+4
   /^\+?\d{1,3}(?: \d{3})+\.\d+$/, // amount with grouped thousands
-  /^(?:(?:[01]\d|2[0-3])[0-5][05](?:[ -]+|$)){2,}$/, // clock times
+  /^\+?[1-9](?: ?\d{3} ?000)$/, // round millions
 ];
 const PLAIN_GROUPING =
   /^(?=(?:\D{0,2}\d){8})(?:\d+|\(?\d{2,5}\)?(?:[ -]\d{2,8}){1,3})$/;
 const LARGE_QUANTITY = /^\d{1,3}(?: \d{3}){3}$|000$/;
+const DRAWN_NUMBERS = /^\d\d?(?:[ -]\d\d?)+$/;
 const IDENTIFIER_BEFORE = /(?:\w[-/_]|\d[.,:]|[#=])$/;
 const INVITATION_BEFORE =
   /\b(?:call|text|ring|dial|phone|reach|contact|whatsapp|number)\b[a-z' ]{0,24}(?: (?:on|at|is)|:) $/i;
@@ -36,6 +42,7 @@ function isOtherNumber(text: string, span: TextSpan): boolean {
   return (
     !isNorthAmericanNumber(value) &&
     (isDate(value) ||
+      isClockTimeSeries(value) ||
       isCardNumberOrImei(value) ||
       KNOWN_NON_PHONES.some(pattern => pattern.test(value)) ||
       hasQuantityContext(text, span))
@@ -86,6 +93,7 @@ function isPhone(screen: Screen, span: TextSpan, regionCode?: string): boolean {
   const linePrefix = getLinePrefix(text, span);
   return (
     !IDENTIFIER_BEFORE.test(linePrefix) &&
+    !(screen.topics.has('lottery') && DRAWN_NUMBERS.test(value)) &&
     (isNorthAmericanNumber(value) ||
       NATIONAL_FORMATS.some(pattern => pattern.test(value)) ||
       INVITATION_BEFORE.test(linePrefix) ||

@@ -17,6 +17,9 @@ test.each([
   ['Sent with DPD 15501190773091', '15501190773091', 'DPD'],
   ['Tracking number\nQX77309124ZT', 'QX77309124ZT', null],
   ['Shipped today\nLP00773091244801', 'LP00773091244801', null],
+  ['Tracking 5309 1827 4406 2 items', '530918274406', null],
+  ['Tracking 9400-1112-0108-0805-4830-16', '9400111201080805483016', 'USPS'],
+  ['Canpar\nPIN 530918274406', '530918274406', 'Canpar'],
 ])('finds the tracking number in %j', (text, normalized, label) => {
   expect(detectItems(text, 'US')).toMatchObject([
     { kind: 'tracking', normalized, label },
@@ -31,6 +34,7 @@ test.each([
   ['the end of an IBAN', 'DE89 3704 0044 0532 0130 00'],
   ['a timetable row', '0705 0735 0805'],
   ['a measurement', 'About 530918274406 km'],
+  ['a truncated number', 'Tracking 1Z999AA101234…'],
 ])('finds no tracking number in %s', (_name, text) => {
   expect(detectItems(text, 'US')).toEqual([]);
 });

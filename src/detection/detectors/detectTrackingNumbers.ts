@@ -1,5 +1,5 @@
 import { hasUpsCheckDigit, isCardNumberOrImei } from '../evidence/checkDigits';
-import { hasQuantityContext } from '../evidence/quantities';
+import { hasQuantityContext, trimTrailingCount } from '../evidence/quantities';
 import {
   CARRIER_NAMES,
   CHECKED_FORMATS,
@@ -11,8 +11,9 @@ import {
   getLinePrefix,
   getLineSuffix,
   isAloneOnLine,
+  isTruncated,
 } from '../text/spans';
-import { createAlternation, removeWhitespace } from '../text/words';
+import { createAlternation, getDigits, removeWhitespace } from '../text/words';
 import type { Candidate, Screen, TextSpan } from '../types';
 
 const NUMBER = new RegExp(
@@ -32,7 +33,8 @@ const PREFIXED_SHAPE = /^[A-Z]{2,4}\d{12,20}(?:[A-Z]{2})?$/;
 const PHONE_SHAPE = /^\d{10,11}$/;
 const MISREAD_UPS_NUMBER = /^(?:12(?=.*[A-Z])|[IL]Z)([A-Z\d]{16})$/;
 const PRICE = /\d[.,]\d\d\b/;
-const CLOCK_TIMES = /^(?:(?:[01]\d|2[0-3])[0-5]\d ?){3,}$/;
+const HYPHENATED_DIGIT_GROUPS = /^\d{4}(?:-\d{2,4}){2,}$/;
+const TIMETABLE_ROW = /^(?:(?:[01]\d|2[0-3])[0-5]\d(?: |$)){3,}$/;
 const CARRIER_NAME = new RegExp(
   `\\b${createAlternation(CARRIER_NAMES)}\\b(?<!\\w-ups)`,
   'i',
@@ -42,9 +44,11 @@ const CARRIER_BEFORE = new RegExp(
   'i',
 );
 
-/** Upper case without spaces. A misread `1Z` is restored if the check digit confirms it. */
+/** Upper case without grouping. A misread `1Z` is restored if the check digit confirms it. */
 function normalizeTrackingNumber(value: string): string {
-  const trackingNumber = removeWhitespace(value).toUpperCase();
+  const trackingNumber = removeWhitespace(value)
+    .replace(HYPHENATED_DIGIT_GROUPS, getDigits)
+    .toUpperCase();
   const serial = MISREAD_UPS_NUMBER.exec(trackingNumber)?.[1];
   return serial && hasUpsCheckDigit(serial) ? `1Z${serial}` : trackingNumber;
 }
@@ -57,6 +61,13 @@ function findFormat(
     format =>
       format.pattern.test(trackingNumber) &&
       (format.hasCheckDigit?.(trackingNumber) ?? true),
+  );
+}
+
+function hasDistinctiveFormat(span: TextSpan): boolean {
+  return (
+    findFormat(DISTINCTIVE_FORMATS, normalizeTrackingNumber(span.text)) !==
+    undefined
   );
 }
 
@@ -93,10 +104,9 @@ function isUnlabeledTrackingNumber(
   if (namedCarrier || screen.topics.has('shipping')) {
     return true;
   }
-  const isTimetable = span.text.includes(' ') && CLOCK_TIMES.test(span.text);
   return (
     !isCardNumberOrImei(value) &&
-    !isTimetable &&
+    !TIMETABLE_ROW.test(span.text) &&
     !PRICE.test(getLineSuffix(text, span)) &&
     !/0{6}$/.test(value) &&
     !screen.topics.has('commerce') &&
@@ -105,7 +115,9 @@ function isUnlabeledTrackingNumber(
 }
 
 export function detectTrackingNumbers(screen: Screen): Candidate[] {
-  const spans = findSpans(screen.text, NUMBER);
+  const spans = findSpans(screen.text, NUMBER).map(span =>
+    trimTrailingCount(screen.text, span),
+  );
   const labeledSpans = [...screen.labeledTokens.values()].filter(
     token => token.label.role === 'tracking',
   );
@@ -114,18 +126,30 @@ export function detectTrackingNumbers(screen: Screen): Candidate[] {
   }
   const namedCarrier = findNamedCarrier(screen.text);
 
+  function isComplete(span: TextSpan): boolean {
+    return !isTruncated(screen.text, span) || hasDistinctiveFormat(span);
+  }
+
   function isTrackingNumber(span: TextSpan): boolean {
-    if (findFormat(DISTINCTIVE_FORMATS, normalizeTrackingNumber(span.text))) {
+    if (hasDistinctiveFormat(span)) {
       return true;
     }
     const label = screen.labeledTokens.get(span.startIndex)?.label;
+    if (label?.role === 'secret') {
+      // Some carriers call the tracking number a PIN or a code.
+      return (
+        namedCarrier !== undefined &&
+        BASELINE_SHAPE.test(removeWhitespace(span.text))
+      );
+    }
     return label
       ? label.role === 'tracking'
       : isUnlabeledTrackingNumber(screen, span, namedCarrier);
   }
 
-  return [...spans.filter(isTrackingNumber), ...labeledSpans].map(
-    ({ text, startIndex, endIndex }) => {
+  return [...spans.filter(isTrackingNumber), ...labeledSpans]
+    .filter(isComplete)
+    .map(({ text, startIndex, endIndex }) => {
       const normalized = normalizeTrackingNumber(text);
       const carrier =
         findFormat(DISTINCTIVE_FORMATS, normalized)?.carrier ??
@@ -138,6 +162,5 @@ export function detectTrackingNumbers(screen: Screen): Candidate[] {
         normalized,
         label: carrier ?? null,
       };
-    },
-  );
+    });
 }

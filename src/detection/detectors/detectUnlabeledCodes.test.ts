@@ -18,6 +18,7 @@ test.each([
   ],
   ['after a number sign', 'Thanks for your order!\n#2207', '2207'],
   ['a license key', 'Thank you\nT8WM3-D4QX7-9PLK2', 'T8WM3-D4QX7-9PLK2'],
+  ['after a request to quote it', 'Quote LP-77309 when you call', 'LP-77309'],
 ])('finds a code: %s', (_name, text, value) => {
   expect(detectItems(text)).toMatchObject([
     { kind: 'confirmation', value, label: null },
@@ -34,6 +35,15 @@ test.each([
   ['a model after its brand', 'Just bought a Canon G7X3M today'],
   ['a model on a product page', 'Compare models\nX90L4K'],
   ['a list of names', 'Online now\nZ3R0K\nN0V4X\nK1LL3R'],
+  ['a fiscal period', 'FY27Q3'],
+  ['a chemical formula', 'C2H6O'],
+  ['dimensions', '16X20X1'],
+  ['a stylized user name', 'Online now\nS1LENT'],
+  ['a list with short names', 'Drops\nD3K2\n5HTP\nB6D3X'],
+  [
+    'a count on a verification screen',
+    'Confirm your email to join 481920 members',
+  ],
 ])('finds no code in %s', (_name, text) => {
   expect(detectItems(text)).toEqual([]);
 });

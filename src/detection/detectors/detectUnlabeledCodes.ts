@@ -2,8 +2,9 @@ import {
   isFlightNumber,
   isKnownNonCode,
   isPronounceable,
+  isStylizedWord,
 } from '../evidence/codeShapes';
-import { isMeasurement, isQuantity } from '../evidence/quantities';
+import { isMeasurement, isQuantity, isYear } from '../evidence/quantities';
 import {
   getLinePrefix,
   getLineSuffix,
@@ -15,19 +16,20 @@ import type { Candidate, Screen, Token } from '../types';
 import { UK_POSTCODE } from './addressParts';
 import { createCodeCandidate } from './createCodeCandidate';
 
-/** A screen with more code-shaped words than this lists products or user names. */
+/** A screen with more words of capitals and digits than this lists products or user names. */
 const MAX_UNEXPLAINED_CODE_COUNT = 2;
 const BASELINE_SHAPE = /^(?=.*\d)(?=.*[A-Z])[A-Z\d]{5,8}$/;
+const LETTERS_AND_DIGITS = /^(?=.*\d)(?=.*[A-Z])[A-Z\d]{4,8}$/;
 const POSTCODE = new RegExp(`^${UK_POSTCODE}$`);
 const WORD_AND_NUMBER = /^(?=[A-Z]*[AEIOU])[A-Z]{4,12}\d{1,4}$/;
 const LICENSE_KEY =
   /^(?=.*\d[A-Z])(?=.*[A-Z]\d)[A-Z\d]{4,5}(?:-[A-Z\d]{4,6}){2,5}$/;
-const SIX_DIGITS = /^(?!\d+000$)\d{3} ?\d{3}$/;
+const SIX_DIGITS = /^(?!\d+00$)\d{3} ?\d{3}$/;
 const REQUESTED_SHAPE =
   /^(?:(?=.*\d)[A-Z\d-]{4,16}|\d{3} \d{3}|[A-Z]{4}-[A-Z]{4})$/;
 const REQUEST_BEFORE = /\b(?:use|enter|type|quote|show|apply|redeem):?\s$/i;
 const PURPOSE_AFTER =
-  /^ (?:at (?:checkout|the)|(?:to|for) (?:verify|confirm|log ?in|sign[ -]?in|reset|access|activate|authenticate|complete|continue|unlock|get|save|collect|open|\d+%))/i;
+  /^ (?:at checkout|(?:at|on|in|into) the|when |on arrival|(?:to|for) (?:verify|confirm|log ?in|sign[ -]?in|reset|access|activate|authenticate|complete|continue|unlock|get|save|collect|open|\d+%))/i;
 const OFFER_BEFORE =
   /\b(?:off|save|discount|free)\b.{0,30} (?:with|use|using|enter) $/i;
 const SHORT_CODE_BEFORE = /\b(?:to|from|of) $/i;
@@ -52,7 +54,7 @@ function isRandomLooking(value: string): boolean {
   const hasWord = runs.some(
     run => /^[A-Z]{3}/.test(run) && isPronounceable(run),
   );
-  return runs.length >= (hasWord ? 5 : 3);
+  return runs.length >= (hasWord ? 5 : 3) && !isStylizedWord(value);
 }
 
 /** `Use 482913 to sign in`, `15% off with SPRING15`, or a license key. */
@@ -68,6 +70,8 @@ function isSelfEvident({ text, topics }: Screen, token: Token): boolean {
   }
   return (
     REQUESTED_SHAPE.test(token.text) &&
+    !isYear(token.text) &&
+    !isMeasurement(token.text) &&
     (PURPOSE_AFTER.test(getLineSuffix(text, token)) ||
       isAloneOnLine(text, token)) &&
     REQUEST_BEFORE.test(getTextBefore(text, token.startIndex, 10))
@@ -79,7 +83,12 @@ function isProminent({ text, topics }: Screen, token: Token): boolean {
   const isExpected =
     topics.has('promotion') ||
     (topics.has('booking') && !WORD_AND_NUMBER.test(token.text));
-  return isExpected && hasBaselineShape(token) && isAloneOnLine(text, token);
+  return (
+    isExpected &&
+    hasBaselineShape(token) &&
+    !isStylizedWord(token.text) &&
+    isAloneOnLine(text, token)
+  );
 }
 
 /** The value that the topic calls for: six digits for a sign-in, `#1048` for an order. */
@@ -127,6 +136,16 @@ function isUnexplained({ text, topics }: Screen, token: Token): boolean {
   );
 }
 
+function isListOfNames(tokens: Token[]): boolean {
+  const names = tokens.filter(
+    ({ text: value }) =>
+      LETTERS_AND_DIGITS.test(value) &&
+      !isFlightNumber(value) &&
+      !isMeasurement(value),
+  );
+  return names.length > MAX_UNEXPLAINED_CODE_COUNT;
+}
+
 /** With `hasLabeledCode`, the screen labels its codes, so weak evidence no longer counts. */
 export function detectUnlabeledCodes(
   screen: Screen,
@@ -135,20 +154,17 @@ export function detectUnlabeledCodes(
   const tokens = screen.tokens.filter(
     token => !screen.labeledTokens.has(token.startIndex),
   );
-  const codes = tokens.filter(
-    token => isSelfEvident(screen, token) || isProminent(screen, token),
-  );
-  if (!hasLabeledCode) {
-    const codeShapedTokens = tokens.filter(hasBaselineShape);
-    const isList = codeShapedTokens.length > MAX_UNEXPLAINED_CODE_COUNT;
-    codes.push(
-      ...tokens.filter(token => isImpliedByTopic(screen, token)),
-      ...codeShapedTokens.filter(
-        token => !isList && isUnexplained(screen, token),
-      ),
-    );
-  }
-  return codes
+  const isList = isListOfNames(tokens);
+  const hasStrongEvidence = (token: Token) =>
+    isSelfEvident(screen, token) || isProminent(screen, token);
+  const hasWeakEvidence = (token: Token) =>
+    isImpliedByTopic(screen, token) ||
+    (!isList && hasBaselineShape(token) && isUnexplained(screen, token));
+  return tokens
+    .filter(
+      token =>
+        hasStrongEvidence(token) || (!hasLabeledCode && hasWeakEvidence(token)),
+    )
     .filter(token => !isQuantity(screen.text, token))
-    .map(token => createCodeCandidate(token, null));
+    .map(token => createCodeCandidate(token));
 }

@@ -19,6 +19,21 @@ test.each([
     'https://example.com/articles/2027',
   ],
   ['https://example.com/order/7730912', 'https://example.com/order/7730912'],
+  ['Have a look at example.com...', 'example.com'],
+  [
+    'https://example.com/articles/2027\ncheck-in at 3',
+    'https://example.com/articles/2027',
+  ],
+  [
+    'https://example.com/articles/2027\nQ&A at 5',
+    'https://example.com/articles/2027',
+  ],
+  [
+    'https://example.com/night-tra\nins-return',
+    'https://example.com/night-tra\nins-return',
+  ],
+  ['https://example.com/?t=YQ==\nsee you', 'https://example.com/?t=YQ=='],
+  ['https://example.com/v/a7Q_\nDelivered', 'https://example.com/v/a7Q_'],
 ])('finds the URL in %j', (text, value) => {
   expect(detectItems(text)).toMatchObject([{ kind: 'url', value }]);
 });
@@ -30,6 +45,8 @@ test.each([
   ['a brand name', 'Welcome to Example.com'],
   ['another scheme', 'ftp://example.com/file'],
   ['a word that is too long', `https://example.com/${'a'.repeat(10_000)}`],
+  ['a truncated link', 'https://example.com/articles/ni…'],
+  ['a package name', 'com.example.app'],
 ])('finds no URL in %s', (_name, text) => {
   expect(detectItems(text)).toEqual([]);
 });

@@ -10,9 +10,12 @@ import type { Link } from './findLinks';
 const SOURCE_CODE_AFTER = /\(| ?=|@/y;
 const INVITATION_BEFORE =
   /\b(?:visit|go to|(?:book|order|more|online|us) at|website:?|web:)\s$/i;
-/** A missing space after a full stop (`done.Me too`), a product (`ASP.NET`) or a ticker (`0700.HK`). */
-const NOT_A_HOST = /[a-z]\.[A-Z][a-z]+$|^[A-Z]{1,3}\.NET$|^\d+\.[A-Za-z]{2}$/;
-
+const KNOWN_NON_HOSTS = [
+  /[a-z]\.[A-Z][a-z]+$/, // missing space: `done.Me too`
+  /^[A-Z]{1,3}\.NET$/, // product: `ASP.NET`
+  /^\d+\.[A-Za-z]{2}$/, // ticker: `0700.HK`
+  /^(?:com|org)\./, // package name: `com.example.app`
+];
 const BRAND_NAME = /^[A-Z][a-z]+\.[a-z]+$/;
 
 function isBareDomainLink(text: string, link: Link): boolean {
@@ -28,7 +31,7 @@ function isBareDomainLink(text: string, link: Link): boolean {
     return true;
   }
   if (
-    NOT_A_HOST.test(host) ||
+    KNOWN_NON_HOSTS.some(pattern => pattern.test(host)) ||
     matchAt(text, link.endIndex, SOURCE_CODE_AFTER) !== ''
   ) {
     return false;

@@ -19,6 +19,13 @@ test.each([
   ],
   ['Wi-Fi passphrase: green tea kettle', 'green tea kettle', null],
   ['The wifi password is "tea for two".', 'tea for two', null],
+  ['Wi-Fi password: Green Kettle77', 'Green Kettle77', null],
+  ['The wifi password is: green tea kettle', 'green tea kettle', null],
+  ['Wi-Fi password: welcome home 22', 'welcome home 22', null],
+  ['Wi-Fi password: honeycomb all lowercase', 'honeycomb', null],
+  ['Wi-Fi password: oatmilk77.', 'oatmilk77', null],
+  ["what's the wifi password?\nit's oatmilk77", 'oatmilk77', null],
+  ['Wi-Fi access code: OATMILK77', 'OATMILK77', null],
 ])('finds the password in %j', (text, normalized, label) => {
   expect(detectItems(text)).toMatchObject([
     { kind: 'wifi', value: normalized, normalized, label },

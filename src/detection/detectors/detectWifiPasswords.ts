@@ -36,14 +36,16 @@ const NETWORK_HEADING_BEFORE = new RegExp(
 );
 const SIDE_BY_SIDE_VALUES = /:?\n[^\n]{1,32} \S{1,63}(?=\n|$)/y;
 const STACKED_VALUES = /:?\n[^\n]{1,32}\n\S{1,63}(?=\n|$)/y;
-/** A note in parentheses, `for the guest network`, then `is`, a colon or a line break. */
+/** A note in parentheses, `for the guest network`, then `is`, a colon or a line break; or a question and its reply. */
 const SEPARATOR =
-  /(?: ?\([^()\n]{1,24}\)|\/\w{1,10})?(?: (?:for|to) [^:\n]{1,30}?(?=:| is)| wi-?fi)?(?: (?:is|ist|est|es)\b)?(?: ?[:=]| -(?= ))?[ \n]?/iy;
+  /\?*\nit'?s |\?+\n|(?: ?\([^()\n]{1,24}\)|\/\w{1,10})?(?: (?:for|to) [^:\n]{1,30}?(?=:| is)| wi-?fi)?(?: (?:is|ist|est|es)\b)?(?: ?[:=]| -(?= ))?[ \n]?/iy;
 const COPULA = /\b(?:is|ist|est|es)\b/i;
 const QUOTED = /"[^"\n]{1,63}"|'[^'\n]{1,63}'/y;
 const WORD = /\S{1,70}/y;
 const PASSPHRASE =
-  /^(?:[a-z]+(?: [a-z\d]+){1,4}|(?:[A-Za-z]+ ){1,3}\d+|\d{4}(?: \d{4}){1,4})$/;
+  /^(?:[A-Za-z]+(?: [A-Za-z\d]+){1,4}!?|\d{4}(?: \d{4}){1,4})$/;
+const TYPING_HINT =
+  / (?:all )?(?:caps|no spaces?|one word|lower ?case|upper ?case|case sensitive)\b.*/i;
 const PLAIN_WORD = /^[A-ZÀ-Þ]?[a-zß-ÿ]+[.!?]?$/;
 const NOT_A_PASSWORD =
   /^(?:https?:|www\.|WPA\d?\b)|^[*•●·.x_-]+$|:$|@.+\.[a-z]{2,}$/i;
@@ -58,11 +60,14 @@ function readPassword(
   if (quoted !== '') {
     return createSpan(quoted.slice(1, -1), index + 1);
   }
-  const line = getLineSuffix(text, createSpan('', index));
+  const line = getLineSuffix(text, createSpan('', index)).replace(
+    TYPING_HINT,
+    '',
+  );
   if (!isInSentence && PASSPHRASE.test(line)) {
     return createSpan(line, index);
   }
-  const trailingPunctuation = isInSentence ? /[.,;)]$/ : /[,;]$/;
+  const trailingPunctuation = isInSentence ? /[.,;)]+$/ : /[.,;]$/;
   return createSpan(
     matchAt(text, index, WORD).replace(trailingPunctuation, ''),
     index,
@@ -77,12 +82,16 @@ function hasPasswordShape(value: string): boolean {
   );
 }
 
-/** True for `required` and `ask at reception`. */
+/** True for `required` and `ask at reception`, and false for `welcome home 22`. */
 function isMessage(value: string): boolean {
-  return value
+  const words = value
     .replace(/[.!?]$/, '')
-    .split(' ')
-    .some(word => FUNCTION_WORDS.has(word) || isInterfaceWord(word));
+    .toLowerCase()
+    .split(' ');
+  return (
+    words.some(word => FUNCTION_WORDS.has(word)) ||
+    isInterfaceWord(words[0] ?? '')
+  );
 }
 
 /** `isField` is true when a network name shows that the label is a field of a Wi-Fi card. */
@@ -160,7 +169,8 @@ function detectAfterLabel(
   const { text } = screen;
   const separator = matchAt(text, label.endIndex, SEPARATOR);
   const isInSentence =
-    COPULA.test(separator) || getLinePrefix(text, label).split(' ').length > 3;
+    (COPULA.test(separator) && !separator.includes(':')) ||
+    getLinePrefix(text, label).split(' ').length > 3;
   const password = readPassword(
     text,
     label.endIndex + separator.length,

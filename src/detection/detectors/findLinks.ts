@@ -1,6 +1,7 @@
 import { LinkifyIt } from 'linkify-it';
+import { isInterfaceWord } from '../evidence/codeShapes';
 import { ADDITIONAL_DOMAINS } from '../tables/topLevelDomains';
-import { getLinePrefix, matchAt } from '../text/spans';
+import { getLinePrefix, isTruncated, matchAt } from '../text/spans';
 import type { TextSpan } from '../types';
 
 /** A URL or an email address. `text` has no line breaks, even if the span has. */
@@ -19,10 +20,17 @@ const NEXT_LINE_WORD = /\n\S{1,200}(?!\S)/y;
 const STARTS_NEW_VALUE = /^(?:https?:|www\.|[\d/.:-]{3,10}$)|@|:$/i;
 const INCOMPLETE_EMAIL = /\w@(?:[\w-]+\.?)?$/;
 const INCOMPLETE_URL =
-  /(?:\.[a-z]+\/\S*[-_=&?%]|:\/\/(?:[\w-]+[.-])?|^www\.)$/i;
+  /(?:\.[a-z]+\/\S*[-_=&?%](?<!==)|:\/\/(?:[\w-]+[.-])?|^www\.)$/i;
 const URL_WITH_PATH = /\.[a-z]+\/\S*[^.,!)]$|\.[a-z]+\/$/i;
 const URL_REMAINDER =
-  /^(?![\w-]+\.[a-z]{2,}(?:\/|$))(?:.*[=&?%_]\w|.*[a-z\d]\/|[a-z\d]+(?:-[a-z\d]+)+|[a-z\d-]*\.html?$|(?=.*\d)(?=.*[a-z])(?=.*[A-Z])\w{6,}$)/;
+  /^(?![\w-]+\.[a-z]{2,}(?:\/|$))(?:.*[=?%_]\w|(?!w\/|and\/or).*[a-z\d]\/|[a-z\d]+(?:-[a-z\d]+){2,}|[a-z\d-]*\.html?$|(?=.*\d)(?=.*[a-z])(?=.*[A-Z])\w{6,}$)/;
+const ENDS_IN_SLUG = /[a-z\d]-[a-z\d]+$|\/$/;
+const SLUG_REMAINDER = /^[a-z\d]+-[a-z\d]+$/;
+const COMPLETE_HOST = /^[^/]*(?:\/\/[^/]*)?\.(?:com|org|net|edu|gov)$/i;
+/** linkify-it takes no link after these, as in `Email:jo@example.com`. */
+const BLOCKING_PREFIX = /^(?!mailto)[a-z-]*:(?!\/)|^['[]/i;
+/** A sentence that starts without a space, as in `jo@example.com.Thanks`. */
+const SENTENCE_AFTER_HOST = /(\.(?:com|org|net|edu|gov))\.(?=[A-Z][a-z]{2})/;
 
 const linkify = new LinkifyIt({ fuzzyLink: true, urlAuth: true })
   .tlds(ADDITIONAL_DOMAINS, true)
@@ -34,7 +42,8 @@ function isWrapped(
   nextWord: string,
   lineLength: number,
 ): boolean {
-  if (STARTS_NEW_VALUE.test(nextWord)) {
+  const isCaption = /^[A-Z]/.test(nextWord) && isInterfaceWord(nextWord);
+  if (isCaption || STARTS_NEW_VALUE.test(nextWord)) {
     return false;
   }
   const wordEnd = word.slice(-200);
@@ -44,11 +53,14 @@ function isWrapped(
       /\.[a-z]{2}|^(?:com|org|net)\b/.test(nextWord)
     );
   }
+  const isRemainder =
+    URL_REMAINDER.test(nextWord) ||
+    (ENDS_IN_SLUG.test(wordEnd) && SLUG_REMAINDER.test(nextWord));
   return (
     INCOMPLETE_URL.test(wordEnd) ||
     (lineLength >= MIN_WRAPPED_LINE_LENGTH &&
       URL_WITH_PATH.test(wordEnd) &&
-      URL_REMAINDER.test(nextWord))
+      isRemainder)
   );
 }
 
@@ -88,11 +100,9 @@ function skipCharacters(
 }
 
 function findLinksInWord(text: string, word: TextSpan): Link[] {
-  // linkify-it takes no link directly after a colon, as in `Email:jo@example.com`.
-  const searchText = word.text.replace(
-    /^(?!mailto)[a-z-]+:(?!\/)|^['[]/i,
-    prefix => ' '.repeat(prefix.length),
-  );
+  const searchText = word.text
+    .replace(BLOCKING_PREFIX, prefix => ' '.repeat(prefix.length))
+    .replace(SENTENCE_AFTER_HOST, '$1 ');
   let wordIndex = 0;
   let endIndex = word.startIndex;
   return (linkify.match(searchText) ?? []).map(match => {
@@ -115,5 +125,7 @@ export function findLinks(text: string): Link[] {
     }
     LINK_HINT.lastIndex = word.endIndex;
   }
-  return links;
+  return links.filter(
+    link => !isTruncated(text, link) || COMPLETE_HOST.test(link.text),
+  );
 }

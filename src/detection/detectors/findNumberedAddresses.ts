@@ -5,7 +5,12 @@ import {
   NON_STREET_PHRASES,
   STREET_TYPES,
 } from '../tables/addressTerms';
-import { findSpans, getTextBefore, matchAt } from '../text/spans';
+import {
+  findSpans,
+  getLinePrefix,
+  getTextBefore,
+  matchAt,
+} from '../text/spans';
 import { createAlternation, LETTERS } from '../text/words';
 import type { Screen, Span, TextSpan } from '../types';
 import {
@@ -21,7 +26,7 @@ const ORDINAL = '\\d{1,3}(?:st|nd|rd|th|ST|ND|RD|TH)';
 const NUMBER = '\\d{1,5}[A-Za-z]?';
 const NOT_IN_PRICE_OR_TIME = '(?<![$£€/#-]|\\d[:.,])';
 const HOUSE_NUMBER = new RegExp(
-  `\\b(?=\\d|One)${NOT_IN_PRICE_OR_TIME}(?:${NUMBER}(?:[-/]${NUMBER})?|One),? (?=[${LETTERS}]|${ORDINAL} )`,
+  `\\b(?=\\d|One)${NOT_IN_PRICE_OR_TIME}(?:${NUMBER}(?:[-/]${NUMBER}| 1/2)?|One),? (?=[${LETTERS}]|${ORDINAL} )`,
   'g',
 );
 const STATE_ROUTE = '[A-Z]{1,2}-\\d{1,3}';
@@ -36,9 +41,11 @@ const WRAPPED_NAME = new RegExp(
   'y',
 );
 const LOWER_CASE_NAME =
-  /(?:(?!the )[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|blvd|crescent|terrace)\b/y;
+  /(?:(?!the )[A-Za-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|blvd|crescent|terrace)\b/y;
 const STARTS_WITH_DIRECTION = /^(?:[NS][EW]?|[EW])\.? \w{3}/;
 const PREPOSITION_BEFORE = /\b(?:at|to|on|is|it's|its|address:?) $/i;
+const MAX_RANK = 10;
+const RANK_CONTEXT_LENGTH = 80;
 
 function followsPreposition(text: string, span: Span): boolean {
   return PREPOSITION_BEFORE.test(getTextBefore(text, span.startIndex, 10));
@@ -93,6 +100,24 @@ function isPhrase(name: string): boolean {
   );
 }
 
+/** True when `houseNumber` starts a line, and a nearby line starts with the next or previous integer. */
+function isRank(text: string, houseNumber: TextSpan): boolean {
+  const rank = Number(houseNumber.text);
+  const context =
+    getTextBefore(text, houseNumber.startIndex, RANK_CONTEXT_LENGTH) +
+    text.slice(
+      houseNumber.startIndex,
+      houseNumber.endIndex + RANK_CONTEXT_LENGTH,
+    );
+  return (
+    rank <= MAX_RANK &&
+    getLinePrefix(text, houseNumber) === '' &&
+    [rank - 1, rank + 1].some(neighbor =>
+      new RegExp(`^${neighbor} [A-Z]`, 'm').test(context),
+    )
+  );
+}
+
 function isStreetWithoutLocality(
   screen: Screen,
   houseNumber: TextSpan,
@@ -102,7 +127,12 @@ function isStreetWithoutLocality(
     screen.topics.has('media') && !followsPreposition(screen.text, houseNumber);
   const isOtherNumber =
     screen.labeledTokens.get(houseNumber.startIndex)?.label.role === 'other';
-  return !isTitle && !isOtherNumber && !isPhrase(name);
+  return (
+    !isTitle &&
+    !isOtherNumber &&
+    !isPhrase(name) &&
+    !isRank(screen.text, houseNumber)
+  );
 }
 
 /** The possible end indexes of `48 Linden Ave`, which needs no locality. */

@@ -1,29 +1,31 @@
 import { isPossiblePhoneNumber } from 'libphonenumber-js';
-import { createSpan, findSpans } from '../text/spans';
+import { findNorthAmericanNumbers } from '../evidence/phoneShapes';
+import { trimTrailingCount } from '../evidence/quantities';
+import { createSpan, findSpans, matchAt } from '../text/spans';
 import { getDigits } from '../text/words';
 import type { TextSpan } from '../types';
 
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
-/** An international number of this many digits is taken whole, without parsing. */
+/** An international number of this many digits or fewer has no digits to drop. */
 const USUAL_DIGIT_COUNT = 11;
 const VANITY_NUMBER =
-  '\\b1[-. ]8\\d\\d[-. ](?=[-\\d]{0,4}[A-Z]{3})[A-Z\\d](?:-?[A-Z\\d]){6,9}\\b';
-const RUN_START = '(?:\\(?\\+ ?|\\(|\\b)(?=[\\d(). -]{7})';
-const GROUP_SEPARATOR = '(?:\\)[ -]?| ?\\(|[ .-]| - (?=\\d{3}))';
+  '\\b1[-. ]8\\d\\d[-. ](?=[-A-Z\\d]{0,4}[A-Z]{3})[A-Z\\d](?:-?[A-Z\\d]){6,9}\\b';
+const RUN_START = '(?:\\(?\\+ ?|\\(|\\b)(?=[\\d().\\s-]{7})';
+const WRAPPED_SEPARATOR = '-\\n|\\)\\n(?=\\d{3}-\\d{4})';
+const GROUP_SEPARATOR = `(?:${WRAPPED_SEPARATOR}| ?\\)[ -]?| ?\\( ?|[ .-]| - (?=\\d{3}))`;
 /** Not the start of a word, time, fraction or amount; `x` starts an extension. */
 const GROUP_END = '(?![\\dA-Za-wyz%]|[:/,]\\d)';
 const RUN = new RegExp(
   `${VANITY_NUMBER}|${RUN_START}\\d+(?:${GROUP_SEPARATOR}\\d+${GROUP_END}){0,12}${GROUP_END}`,
   'g',
 );
-const NORTH_AMERICAN_NUMBER =
-  /(?:\b1[-. ]?)?(?:\([2-9]\d\d\)[ -]?\d{3}[-. ]?|\b[2-9]\d\d(?:[- ]\d{3}-|\.\d{3}\.))\d{4}\b(?![-.]\d)/g;
-
-/** True for `(206) 555-0173`, `206-555-0173` and `206.555.0173`. */
-export function isNorthAmericanNumber(value: string): boolean {
-  return value.search(NORTH_AMERICAN_NUMBER) === 0;
-}
+const NEXT_LINE_GROUPS = new RegExp(
+  `\\n\\d{2,6}(?:[ -]\\d{2,4}){0,2}${GROUP_END}`,
+  'y',
+);
+/** A digit group in which the recognizer read a letter: `O187`. */
+const MISREAD_GROUP = /[ -](?=\w{0,3}\d)[\dOoIl]{3,4}\b/y;
 
 function hasPhoneLength(value: string): boolean {
   const digitCount = value.replace(/[^\dA-Z]/g, '').length;
@@ -38,11 +40,8 @@ function trimParenthesis(run: TextSpan): TextSpan {
   return isUnclosed ? createSpan(run.text.slice(1), run.startIndex + 1) : run;
 }
 
-/** Drops digits that follow a complete international number, as in `+44 20 7946 0958 24 hours`. */
+/** Drops digits that follow a complete international number, as in `+44 20 7946 0958 2027`. */
 function trimInternational(run: TextSpan): TextSpan {
-  if (getDigits(run.text).length <= USUAL_DIGIT_COUNT) {
-    return run;
-  }
   const groups = run.text.split(' ');
   for (let groupCount = groups.length; groupCount > 0; groupCount -= 1) {
     const value = groups.slice(0, groupCount).join(' ');
@@ -53,12 +52,29 @@ function trimInternational(run: TextSpan): TextSpan {
   return run;
 }
 
-/** A run of digit groups is one number, unless complete numbers stand among other digits. */
-function splitRun(run: TextSpan): TextSpan[] {
-  if (run.text.includes('+')) {
-    return [trimInternational(run)];
+/** Completes a short international number from the next line, or drops it if its end is misread. */
+function completeInternational(text: string, run: TextSpan): TextSpan[] {
+  if (matchAt(text, run.endIndex, MISREAD_GROUP) !== '') {
+    return [];
   }
-  const numbers = findSpans(run.text, NORTH_AMERICAN_NUMBER).map(number =>
+  const nextLineGroups = matchAt(text, run.endIndex, NEXT_LINE_GROUPS);
+  const isWrapped =
+    nextLineGroups !== '' &&
+    !isPossiblePhoneNumber(run.text) &&
+    isPossiblePhoneNumber(`+${getDigits(run.text + nextLineGroups)}`);
+  return [
+    isWrapped ? createSpan(run.text + nextLineGroups, run.startIndex) : run,
+  ];
+}
+
+/** A run of digit groups is one number, unless complete numbers stand among other digits. */
+function splitRun(text: string, run: TextSpan): TextSpan[] {
+  if (run.text.includes('+')) {
+    return getDigits(run.text).length > USUAL_DIGIT_COUNT
+      ? [trimInternational(run)]
+      : completeInternational(text, run);
+  }
+  const numbers = findNorthAmericanNumbers(run.text).map(number =>
     createSpan(number.text, run.startIndex + number.startIndex),
   );
   return numbers.length > 0 ? numbers : [run];
@@ -67,7 +83,7 @@ function splitRun(run: TextSpan): TextSpan[] {
 /** The runs of 7 to 15 digits with phone punctuation, whatever their context. */
 export function findPhoneSpans(text: string): TextSpan[] {
   return findSpans(text, RUN)
-    .map(trimParenthesis)
-    .flatMap(splitRun)
+    .map(run => trimTrailingCount(text, trimParenthesis(run)))
+    .flatMap(run => splitRun(text, run))
     .filter(span => hasPhoneLength(span.text));
 }

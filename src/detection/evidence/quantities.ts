@@ -1,5 +1,5 @@
 import { CURRENCY_PREFIXES, MONTHS, UNITS } from '../tables/vocabulary';
-import { getTextBefore, matchAt } from '../text/spans';
+import { createSpan, getTextBefore, matchAt } from '../text/spans';
 import { createAlternation, LETTERS } from '../text/words';
 import type { TextSpan } from '../types';
 
@@ -30,6 +30,9 @@ const SYMBOL_AFTER = / ?(?:[%°€£円元원](?!\d)|[×=÷] )/y;
 const NEXT_WORD = new RegExp(` [${LETTERS}]{2,}(?![\\d:'-])`, 'y');
 const MASK_BEFORE = /(?:[*•·●]{2}|\.{3}|…|\b[xX]{2,})[ -]?$|\*$/;
 const MASK_AFTER = /[ -]?(?:[*•●]{2}|[xX]{4})/y;
+const CLOCK_TIME_SERIES = /^(?:(?:[01]\d|2[0-4])[0-5][05](?:[ -]+|$)){2,}$/;
+const SHORT_LAST_GROUP = / \d\d?$/;
+const RANGE_END = / to \d\d?(?!\d)/y;
 const AFFIX_LENGTH = 8;
 
 export function isDate(value: string): boolean {
@@ -40,10 +43,29 @@ export function isYear(value: string): boolean {
   return WHOLE_YEAR.test(value);
 }
 
+/** True for `0900-1730` and `0715 0745 0815`. */
+export function isClockTimeSeries(value: string): boolean {
+  return CLOCK_TIME_SERIES.test(value);
+}
+
 /** True for `512GB`, `21st` and `1920x1080`. */
 export function isMeasurement(value: string): boolean {
   const suffix = NUMBER_WITH_SUFFIX.exec(value)?.[1] ?? '';
   return UNITS.has(suffix.toLowerCase()) || ORDINAL_OR_DIMENSIONS.test(value);
+}
+
+function isFollowedByUnit(text: string, index: number): boolean {
+  return UNITS.has(matchAt(text, index, NEXT_WORD).slice(1).toLowerCase());
+}
+
+/** Removes a last digit group that belongs to the next phrase: the `24` of `24 hours`, the `9` of `9 to 5`. */
+export function trimTrailingCount(text: string, span: TextSpan): TextSpan {
+  const startsPhrase =
+    isFollowedByUnit(text, span.endIndex) ||
+    matchAt(text, span.endIndex, RANGE_END) !== '';
+  return startsPhrase
+    ? createSpan(span.text.replace(SHORT_LAST_GROUP, ''), span.startIndex)
+    : span;
 }
 
 /** True when the text around `span` makes it a price, a count or part of a masked number. */
@@ -54,8 +76,7 @@ export function hasQuantityContext(text: string, span: TextSpan): boolean {
     MASK_BEFORE.test(prefix) ||
     matchAt(text, span.endIndex, MASK_AFTER) !== '' ||
     matchAt(text, span.endIndex, SYMBOL_AFTER) !== '' ||
-    (!/[a-z]/i.test(span.text) &&
-      UNITS.has(matchAt(text, span.endIndex, NEXT_WORD).slice(1).toLowerCase()))
+    (!/[a-z]/i.test(span.text) && isFollowedByUnit(text, span.endIndex))
   );
 }
 

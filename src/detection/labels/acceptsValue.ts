@@ -1,10 +1,10 @@
 import {
   isFlightNumber,
-  isFormattedPhone,
   isInterfaceWord,
   isKnownNonCode,
   isPronounceable,
 } from '../evidence/codeShapes';
+import { isNorthAmericanNumber } from '../evidence/phoneShapes';
 import { isMeasurement, isQuantity, isYear } from '../evidence/quantities';
 import { getTextBefore, isAloneOnLine, matchAt } from '../text/spans';
 import { getDigits, removeWhitespace } from '../text/words';
@@ -24,6 +24,10 @@ const ROUND_NUMBER = /^\d{1,3}00+$/;
 const USER_NAME = /^[A-Z]?[a-z]{3,}-?\d{1,2}$|[a-z]_/;
 const STREET_NAME_AFTER =
   / (?:[NSEW]\.? )?(?:\w+ ){1,2}(?:St|Street|Ave|Avenue|Rd|Road|Blvd|Dr|Drive|Lane|Ln|Way)\b/y;
+
+export function isCodeLabel(label: Label): boolean {
+  return label.role === 'secret' || label.role === 'reference';
+}
 
 function hasDigit(token: Token): boolean {
   return /\d/.test(token.text);
@@ -54,6 +58,14 @@ function standsOutFromLabel(text: string, label: Label): boolean {
   return (
     label.role !== 'subject' &&
     (label.text !== label.text.toUpperCase() || text[label.endIndex] === ':')
+  );
+}
+
+/** True for `Civil Code 1942` and `Design Conf 2027`. */
+function isTitleWithYear(text: string, label: Label, token: Token): boolean {
+  return (
+    isYear(token.text) &&
+    /^[A-Z][a-z]+ $/.test(text.slice(label.startIndex, token.startIndex))
   );
 }
 
@@ -88,7 +100,7 @@ export function acceptsRemoteValue(
     isYear(value) ||
     isMeasurement(value) ||
     isKnownNonCode(value) ||
-    isFormattedPhone(value) ||
+    isNorthAmericanNumber(value) ||
     USER_NAME.test(value) ||
     STATE_BEFORE.test(getTextBefore(text, token.startIndex, 6)) ||
     matchAt(text, token.endIndex, STREET_NAME_AFTER) !== ''
@@ -101,7 +113,7 @@ export function acceptsAdjacentValue(
   label: Label,
   token: Token,
 ): boolean {
-  const isExplicit = label.role === 'secret' || label.role === 'reference';
+  const isExplicit = isCodeLabel(label) && !isTitleWithYear(text, label, token);
   return (
     (isExplicit &&
       (hasDigit(token) || standsOutFromLabel(text, label)) &&

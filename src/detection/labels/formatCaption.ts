@@ -19,6 +19,6 @@ export function formatCaption(labelText: string): string {
   const words = (labelText.toLowerCase().match(/#|[^ .#]+/g) ?? []).map(word =>
     ACRONYMS.has(word) ? word.toUpperCase() : EXPANSIONS.get(word) ?? word,
   );
-  const caption = [...new Set(words)].join(' ');
+  const caption = [...new Set(words)].join(' ').replace('code number', 'code');
   return caption.charAt(0).toUpperCase() + caption.slice(1);
 }

@@ -1,4 +1,5 @@
 import { isFlightNumber } from '../evidence/codeShapes';
+import { isQuantity } from '../evidence/quantities';
 import { LINKING_WORDS } from '../tables/vocabulary';
 import {
   createSpan,
@@ -9,7 +10,11 @@ import {
 } from '../text/spans';
 import { LETTERS } from '../text/words';
 import type { Label, Token } from '../types';
-import { acceptsAdjacentValue, acceptsRemoteValue } from './acceptsValue';
+import {
+  acceptsAdjacentValue,
+  acceptsRemoteValue,
+  isCodeLabel,
+} from './acceptsValue';
 
 /** A label and the tokens around it that have no label yet, nearest first. */
 export interface Neighborhood {
@@ -33,12 +38,14 @@ const ABBREVIATED_LABEL = /\b(?:no|nr|ref|tel|conf)$/i;
 const PROSE = /[!?]|[a-z]{3}\.$|\b[a-z]+ [a-z]+ [a-z]+\b/;
 const COPULA = '(?:is|est(?: le)?|es|é|è|ist|lautet|är|er|adalah)';
 const INTRODUCTION = new RegExp(
-  `(?:\\s(?:${COPULA}|use|enter)|[:是为為は])[\\s:'"[]*$`,
+  `(?:\\s(?:${COPULA}|use|enter|(?:set|reset|changed) to)|[:是为為は])[\\s:'"[]*$`,
   'i',
 );
 const FEW_WORDS = new RegExp(
   `^(?!.* (?:to|from|in) $)(?: [${LETTERS}]+){1,3} $`,
 );
+const WHOLE_SENTENCES = /^[^\d\n]*[a-z]{2}[.!] $/;
+const BACK_REFERENCE = /^\n[A-Za-z ]{0,24}\b(?:this|above) $/i;
 const DIGITS_ENDING_SENTENCE = /\d{4,8}(?:[.,]\s|\.?$)/y;
 const OTHER_FIELD = /\n\S+(?: \S+){0,2}: ?$/;
 const LABEL_FOLLOWS = new RegExp(
@@ -49,10 +56,6 @@ const REQUEST_BEFORE = /\b(?:use|enter|type|input)[ :]+$/i;
 /** Distinguishes `your code` from the mass noun of `clean code`. */
 const DETERMINER_BEFORE =
   /(?:^|\b(?:your|the|this|a|following|digit|enter|votre|le|ton|uw|je|dein|ihr)\b.{0,24})$/i;
-
-function isCodeLabel(label: Label): boolean {
-  return label.role === 'secret' || label.role === 'reference';
-}
 
 function isIdentifierLabel(label: Label): boolean {
   return isCodeLabel(label) || label.role === 'tracking';
@@ -102,8 +105,9 @@ export function findPrefixedValue({
   const prefix = token && PREFIXED_GAP.exec(getGap(text, label, token))?.[1];
   if (
     !prefix ||
-    (label.role !== 'reference' && label.role !== 'tracking') ||
-    !/^\d{3}/.test(token.text)
+    !isIdentifierLabel(label) ||
+    !/^\d{3}/.test(token.text) ||
+    isQuantity(text, token)
   ) {
     return undefined;
   }
@@ -111,7 +115,7 @@ export function findPrefixedValue({
     prefix + token.text,
     token.startIndex - prefix.length,
   );
-  return acceptsAdjacentValue(text, label, token) ? value : undefined;
+  return acceptsAdjacentValue(text, label, value) ? value : undefined;
 }
 
 /** `482913 is your sign-in code` */
@@ -209,6 +213,34 @@ export function findStackedValue(
     : undefined;
 }
 
+/** True when the text between `label` and the later `token` leads up to `token`. */
+function isIntroduced(text: string, label: Label, token: Token): boolean {
+  const gap = getGap(text, label, token);
+  const isSecret = label.role === 'secret';
+  const standsAlone =
+    isAloneOnLine(text, token) &&
+    !/[a-z]/.test(token.text) &&
+    (isSecret || gap.split('\n').length === 2);
+  const endsMessage =
+    isSecret &&
+    (FEW_WORDS.test(gap) || WHOLE_SENTENCES.test(gap)) &&
+    matchAt(text, token.startIndex, DIGITS_ENDING_SENTENCE) !== '';
+  const followsIntroduction =
+    INTRODUCTION.test(gap) &&
+    !OTHER_FIELD.test(gap) &&
+    (isSecret || !SENTENCE_BREAK.test(gap));
+  return standsAlone || endsMessage || followsIntroduction;
+}
+
+/** True for the earlier `token` of `Use 2209 as the PIN`, or one directly above `Use this code`. */
+function isReferredTo(text: string, label: Label, token: Token): boolean {
+  return (
+    REQUEST_BEFORE.test(getLinePrefix(text, token)) ||
+    (isAloneOnLine(text, token) &&
+      BACK_REFERENCE.test(text.slice(token.endIndex, label.startIndex)))
+  );
+}
+
 /** `The OTP for your purchase at Booknook is 905162`, or the value on a line of its own. */
 export function findSentenceValue({
   text,
@@ -216,40 +248,14 @@ export function findSentenceValue({
   nextTokens,
   previousTokens,
 }: Neighborhood): Token | undefined {
-  if (
-    !isIdentifierLabel(label) ||
-    (label.text.toLowerCase() === 'code' &&
-      !DETERMINER_BEFORE.test(getLinePrefix(text, label)))
-  ) {
+  const isMassNoun =
+    label.text.toLowerCase() === 'code' &&
+    !DETERMINER_BEFORE.test(getLinePrefix(text, label));
+  if (!isIdentifierLabel(label) || isMassNoun) {
     return undefined;
   }
-  const isSecret = label.role === 'secret';
-  const isIntroduced = (token: Token) => {
-    const gap = getGap(text, label, token);
-    if (
-      isAloneOnLine(text, token) &&
-      !/[a-z]/.test(token.text) &&
-      (isSecret || gap.split('\n').length === 2)
-    ) {
-      return true;
-    }
-    if (
-      isSecret &&
-      FEW_WORDS.test(gap) &&
-      matchAt(text, token.startIndex, DIGITS_ENDING_SENTENCE) !== ''
-    ) {
-      return true;
-    }
-    return (
-      INTRODUCTION.test(gap) &&
-      !OTHER_FIELD.test(gap) &&
-      (isSecret || !SENTENCE_BREAK.test(gap))
-    );
-  };
-  const isRequested = (token: Token) =>
-    REQUEST_BEFORE.test(getLinePrefix(text, token));
   return [
-    ...nextTokens.filter(isIntroduced),
-    ...previousTokens.filter(isRequested),
+    ...nextTokens.filter(token => isIntroduced(text, label, token)),
+    ...previousTokens.filter(token => isReferredTo(text, label, token)),
   ].find(token => acceptsRemoteValue(text, label, token));
 }

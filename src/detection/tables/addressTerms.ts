@@ -11,7 +11,8 @@ export const STREET_TYPES = parseSet(`
 /** Street types that are also common nouns, and count only with a town or postcode. */
 export const AMBIGUOUS_STREET_TYPES = parseSet(`
   hill, park, walk, green, loop, run, path, pass, point, ridge, view, rise, gate, yard, market,
-  mall, center, centre, circus, cove, bend, heights, commons, landing, vale, end, bridge`);
+  mall, center, centre, circus, cove, bend, heights, commons, landing, vale, end, bridge,
+  strip, overlook, estate, trace, spur`);
 
 /** Street types that precede the name: `12 rue de Rivoli`. */
 export const LEADING_STREET_TYPES = parseSet(`
@@ -30,11 +31,11 @@ export const STREET_ENDINGS = parseList(
 
 /** Words that make the number before them a count, a time or a date instead of a house number. */
 export const COUNTED_WORDS = parseSet(`
-  am, pm, min, mins, minute, minutes, hr, hour, hours, day, days, week, weeks, month, year, years,
-  mi, mile, miles, km, ft, gb, tb, inch, pack, bed, bedroom, star, stars, stops, blocks, reps,
-  sets, ways, things, reasons, tips, best, top, photos, reviews, results, items, people, guests,
-  on, in, at, to, of, for, from, and, or, by, via, near, off, across, down, jan, feb, mar, apr, jun, jul,
-  aug, sep, sept, oct, nov, dec`);
+  am, pm, min, mins, minute, minutes, hr, hour, hours, day, days, week, weeks, month, year,
+  years, mi, mile, miles, km, ft, gb, tb, inch, pack, bed, bedroom, star, stars, stops, blocks,
+  reps, sets, ways, things, reasons, tips, best, top, photos, reviews, results, items, people,
+  guests, on, in, at, to, of, for, from, and, or, by, via, near, off, across, down, jan, feb,
+  mar, apr, jun, jul, aug, sep, sept, oct, nov, dec`);
 
 /** Phrases that end in a street type but are not streets. */
 export const NON_STREET_PHRASES = parseSet(`
@@ -44,8 +45,14 @@ export const NON_STREET_PHRASES = parseSet(`
   over row, market close, one way, milky way, animal crossing, bowling alley`);
 
 export const NAME_PARTICLES = parseList(
-  'de, del, della, di, du, des, da, do, la, le, los, of, the, upon, on',
+  'de, del, della, di, du, des, da, do, la, las, le, les, los, of, the, upon, on',
 );
+
+/** Capitalized words that follow an address in a message but are not its town. */
+export const NON_TOWN_WORDS = parseList(`
+  Monday, Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, Mon, Tue, Wed, Thu, Fri, Sat,
+  Today, Tomorrow, Tonight, Call, Text, Reply, Tel, Phone, Email, Thanks, Thank, Please, See,
+  Open, Closed, I, I'm, I'll, We, It, It's`);
 
 export const UNIT_WORDS = parseList(`
   apartment, apt, suite, ste, unit, flat, floor, fl, level, shop, building, bldg, room, rm, lot`);

@@ -12,7 +12,9 @@ export const PASSWORD_TERMS = parseList(`
   passwort, kennwort, netzwerkschlüssel, mot de passe, contraseña, clave, senha, wachtwoord`);
 
 /** Labels of a password only directly after one of `WIFI_NAMES`. */
-export const KEY_TERMS = parseList('key, code, schlüssel');
+export const KEY_TERMS = parseList(
+  'key, code, access key, access code, schlüssel',
+);
 
 /** Words before a password label that show it belongs to something else. */
 export const OTHER_PASSWORD_OWNERS = parseList(`

@@ -13,10 +13,15 @@ const MIXED_GROUPS = [
   '(?=[A-Z]{0,3}\\d)[A-Z\\d]{4} (?=[A-Z]{0,3}\\d)[A-Z\\d]{4}',
   '(?=[A-Z]{0,2}\\d)[A-Z\\d]{3} (?=[A-Z]{0,2}\\d)[A-Z\\d]{3}',
 ].join('|');
-const HAS_DIGIT_OR_CAPITALS = '(?=[A-Za-z/_-]{0,24}\\d|[A-Z][A-Z-]{3})';
+const HAS_DIGIT_OR_CAPITALS =
+  '(?=[A-Za-z/_-]{0,24}\\d|[A-Z][A-Z-]{2}(?:[A-Z-]|\\.\\d{4}-))';
 const PART = `[${LETTERS}\\d]+`;
-// A hyphen before lower-case words is punctuation, as in `482913-do not share`.
-const JOINER = `(?:[-/_](?![a-z']+ [a-z])|[.,:](?=\\d)(?<=\\d.))`;
+const JOINER = `(?:${[
+  '-\\n(?=[A-Z]{0,4}\\d)', // a value that wraps after a hyphen
+  "[-/_](?![a-z']+ [a-z])", // not the punctuation of `482913-do not share`
+  '[.,:](?=\\d)(?<=\\d.)', // between digits
+  '\\.(?=\\d{4}-)(?<=[A-Z]{3}.)', // after a prefix: `ORD.3312-8841`
+].join('|')})`;
 
 const TOKEN = new RegExp(
   `\\b${HAS_DIGIT_OR_CAPITALS}(?:(?:${DIGIT_GROUPS}|${MIXED_GROUPS})${GROUP_END}|${PART}(?:${JOINER}${PART}){0,12})`,

@@ -3,6 +3,7 @@ import type { Span, TextSpan } from '../types';
 /** Context is read within this many characters, which keeps time linear on one long line. */
 const CONTEXT_LENGTH = 80;
 const MAX_STATUS_BAR_LENGTH = 20;
+const ELLIPSIS = /…|\.{3}/y;
 
 /** Every match of the global, never empty `pattern`. */
 export function findSpans(text: string, pattern: RegExp): TextSpan[] {
@@ -54,6 +55,11 @@ export function isAloneOnLine(text: string, span: Span): boolean {
     (text[span.startIndex - 1] ?? '\n') === '\n' &&
     (text[span.endIndex] ?? '\n') === '\n'
   );
+}
+
+/** True when an ellipsis directly follows `span`, as where an app cut the text to fit. */
+export function isTruncated(text: string, span: Span): boolean {
+  return matchAt(text, span.endIndex, ELLIPSIS) !== '';
 }
 
 /** True when the rest of `text` is no more than a status bar. */
