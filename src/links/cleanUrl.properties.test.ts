@@ -22,12 +22,14 @@ const origin = fc.constantFrom(
   'https://x.com',
 );
 const path = joinParts(
-  splitWords('/ /a /1 /ref=a /ref=unsubscribe /unsubscribe /i/redirect /%E9'),
+  splitWords(
+    '/ /a /1 /ref=a /ref=unsubscribe /unsubscribe /i/redirect /%E9 /products/ /login',
+  ),
   4,
 );
 const parameterText = joinParts(
   splitWords(`& & & & = ? # / ; :~: % %2 %26 %E0%A4 %F0%9F%8C%BE é \ud800 \udc00 id=1 t=1 sig
-    utm_source=a utm%5Fterm= GCLID=1 gclid mkt_tok=1 qid=1 unsubscribe`),
+    utm_source=a utm%5Fterm= GCLID=1 gclid mkt_tok=1 qid=1 unsubscribe _pos=1 _sid=1 emci=1 ceid=1`),
   12,
 );
 const directUrl = fc

@@ -27,6 +27,13 @@ test.each([
   `https://steamcommunity.com/linkfilter/?url=${ENCODED}`,
   `https://a-example.cdn.ampproject.org/c/s/${TARGET.replace('https://', '')}`,
   `https://click.linksynergy.com/deeplink?id=a&murl=${ENCODED}`,
+  `https://click.pstmrk.it/3ts/${ENCODED.replace(
+    'https%3A%2F%2F',
+    '',
+  )}/Ab/AQ/1`,
+  `https://www.anrdoezrs.net/links/81/type/dlg/sid/news/${TARGET}`,
+  `https://prf.hn/click/camref:11/destination:${TARGET}`,
+  `https://prf.hn/click/pubref:https%3A%2F%2Fblog.example/destination:${ENCODED}`,
   'https://urldefense.proofpoint.com/v2/url?u=https-3A__a.example_x-2Dy-5Fz-3Fid-3D1-26utm-5Fsource-3Db-26q-3Da-2526b-23top&d=Dw',
 ])('unwraps %s and cleans the target', url => {
   expect(cleanUrl(url).cleaned).toBe(CLEANED_TARGET);
@@ -40,6 +47,10 @@ test.each([
   ['a look-alike host', `https://google.shop.example/url?q=${ENCODED}`],
   ['a look-alike path', `https://www.google.com/urlshortener?q=${ENCODED}`],
   ['a search for a URL', `https://www.google.com/search?q=${ENCODED}`],
+  [
+    'a publisher address without a target',
+    `https://prf.hn/click/pubref:${ENCODED}`,
+  ],
   ['a share dialog', `https://www.facebook.com/sharer.php?u=${ENCODED}`],
 ])('leaves %s unchanged', (_, url) => {
   expect(cleanUrl(url).cleaned).toBe(url);

@@ -79,11 +79,37 @@ describe('site rules', () => {
   ])('keeps the referral code of %s', expectMarkedDeletions);
 });
 
+describe('context rules', () => {
+  test.each([
+    'https://www.google.de/search?«client=safari&»q=tides«&source=hp»',
+    'https://www.airbnb.com/rooms/12?adults=2«&s=76»',
+    'https://www.booking.com/hotel/it/a.html?«label=gen1&sid=9f&»checkin=2027-05-01',
+    'https://shop.example/products/lamp?«_pos=2&_sid=9f&_ss=r&»variant=4',
+    'https://shop.example/products/lamp«?pr_rec_id=9f&pr_seq=uniform»',
+    'https://news.example/a«#aoh=17&referrer=https%3A%2F%2Fb.example&amp_tf=From»',
+  ])('cleans %s', expectMarkedDeletions);
+
+  test.each([
+    'https://www.google.com/searchbyimage?client=app&image_url=a',
+    'https://secure.booking.com/book.html?sid=9f',
+    'https://ads.tiktok.com/report?user_id=7&timestamp=17',
+    'https://shop.example/account?_pos=2&_sid=9f',
+  ])('leaves %s unchanged on another page', expectUnchanged);
+
+  test.each('pr_seq ef_id cm_cat n_query nb_pi nbt ceid referrer'.split(' '))(
+    'keeps %s without the other keys of its family',
+    key => {
+      expectMarkedDeletions(`https://shop.example/item?${key}=7«&fbclid=a»`);
+    },
+  );
+});
+
 describe('path rules', () => {
   test.each([
     'https://www.amazon.in/Lamp/dp/B0A1«/ref=sr_1_3»?psc=1#reviews',
     'https://www.amazon.com/dp/B0A1«/ref=pd_sim/131-1234567-7654321»?th=1',
     'https://www.amazon.com/s«/ref=nb_sb_noss»?k=lamp',
+    'https://search.yahoo.com/search«;_ylt=Aw;_ylu=Y2»?p=tides',
     'https://stackoverflow.com/q/1234«/5678»',
     'https://math.stackexchange.com/a/1234«/5678»#comment',
   ])('cleans %s', expectMarkedDeletions);
@@ -147,6 +173,9 @@ describe('exceptions', () => {
     'https://cms.example/?utm_source=a&cHash=9f',
     'https://web.archive.org/web/2020/https://a.example/?utm_source=a',
     'https://x.com/i/redirect?url=https%3A%2F%2Fx.com%2Fa&t=1',
+    'https://manage.kmail-lists.com/subscriptions/update?a=1&_kx=b',
+    'https://www.tumblr.com/share/photo?source=https%3A%2F%2Fa.example%2F1.png',
+    'https://x.com/i/broadcasts/1Ab?t=2m10s',
     'https://brand.onelink.me/Ab1?af_channel=mail&utm_source=a',
     'https://urldefense.com/v3/__https://a.example/?utm_source=a__;!!Ab$',
   ])('keeps all of %s', expectUnchanged);
@@ -155,6 +184,11 @@ describe('exceptions', () => {
     'https://mail.example/UnsubscribePage.html?mkt_tok=a«&utm_source=b»',
     'https://mail.example/?mkt_tok=a&mkt_unsubscribe=1«&gclid=b»',
     'https://shop.example/email-preferences?_kx=a«&utm_source=b»',
+    'https://mail.example/newsletter-abmelden?sc_uid=a«&utm_source=b»',
+    'https://signin.ebay.com/confirm?hash=9f«&mkevt=1»',
+    'https://shop.example/detail?itm_id=7«&itm_source=home»',
+    'https://map.example/?utm_zone=33«&utm_source=b»',
+    'https://shop.example/search?hsa_eligible=true«&hsa_cam=7»',
     'https://www.transfernow.net/dl?utm_source=a«&gclid=b»',
     'https://docs.google.com/forms/d/1/viewform?entry=a«&ouid=1»',
   ])('keeps only the required key of %s', expectMarkedDeletions);

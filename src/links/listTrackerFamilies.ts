@@ -1,5 +1,4 @@
 import paramRules from './rules/paramRules.json';
-import { paramRuleSchema, type ParamRule } from './rules/ruleSchemas';
 
 export interface TrackerFamily {
   name: string;
@@ -12,9 +11,9 @@ export interface TrackerFamily {
 
 let families: TrackerFamily[] | undefined;
 
-function createFamily(name: string, rules: ParamRule[]): TrackerFamily {
+function createFamily(name: string, rules: typeof paramRules): TrackerFamily {
   const keys = rules.map(({ key, match }) =>
-    match === 'prefix' ? `${key}*` : key,
+    (match === 'prefix' ? `${key}*` : key).toLowerCase(),
   );
   return {
     name,
@@ -24,14 +23,13 @@ function createFamily(name: string, rules: ParamRule[]): TrackerFamily {
   };
 }
 
+/** Relies on the type check of the JSON file: validating every rule would delay the screen. */
 function loadFamilies(): TrackerFamily[] {
-  const rulesByFamily = new Map<string, ParamRule[]>();
-  paramRules.forEach(entry => {
-    const rule = paramRuleSchema.safeParse(entry).data;
-    if (rule !== undefined) {
-      const rules = rulesByFamily.get(rule.family) ?? [];
-      rulesByFamily.set(rule.family, [...rules, rule]);
-    }
+  const rulesByFamily = new Map<string, typeof paramRules>();
+  paramRules.forEach(rule => {
+    const rules = rulesByFamily.get(rule.family) ?? [];
+    rules.push(rule);
+    rulesByFamily.set(rule.family, rules);
   });
   return Array.from(rulesByFamily, ([name, rules]) =>
     createFamily(name, rules),

@@ -1,12 +1,14 @@
 import { cleanUrl } from '../cleanUrl';
 import { MAX_NAME_LENGTH } from '../limits';
 import { bundledRules } from './bundledRules';
+import contextRules from './contextRules.json';
 import exceptions from './exceptions.json';
 import { parseSite } from './matchHost';
 import paramRules from './paramRules.json';
 import pathRules from './pathRules.json';
 import redirectRules from './redirectRules.json';
 import {
+  contextRuleSchema,
   exceptionSchema,
   paramRuleSchema,
   pathRuleSchema,
@@ -25,6 +27,7 @@ function expandHosts(rules) {
 
 test.each([
   ['parameter rule', paramRules, paramRuleSchema],
+  ['context rule', contextRules, contextRuleSchema],
   ['exception', exceptions, exceptionSchema],
   ['redirect rule', redirectRules, redirectRuleSchema],
   ['path rule', pathRules, pathRuleSchema],
@@ -47,6 +50,22 @@ test('no parameter rule is cancelled on every page of a host', () => {
     return cleanUrl(url).cleaned === url;
   });
   expect(cancelledRules).toEqual([]);
+});
+
+test('no context rule repeats a parameter rule', () => {
+  const repeatedRules = expandHosts(contextRules).filter(([rule, host]) =>
+    rule.keys.some(key =>
+      bundledRules.findParamRule(parseSite(host), key.toLowerCase()),
+    ),
+  );
+  expect(repeatedRules).toEqual([]);
+});
+
+test('every context rule belongs to a listed family', () => {
+  const families = paramRules.map(rule => rule.family);
+  expect(contextRules.filter(rule => !families.includes(rule.family))).toEqual(
+    [],
+  );
 });
 
 test('every query redirect unwraps under its own name', () => {

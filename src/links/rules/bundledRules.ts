@@ -1,3 +1,4 @@
+import contextRules from './contextRules.json';
 import { createRuleSet } from './createRuleSet';
 import exceptions from './exceptions.json';
 import paramRules from './paramRules.json';
@@ -6,6 +7,7 @@ import redirectRules from './redirectRules.json';
 
 export const bundledRules = createRuleSet({
   paramRules,
+  contextRules,
   exceptions,
   redirectRules,
   pathRules,

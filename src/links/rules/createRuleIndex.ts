@@ -3,7 +3,7 @@ import type { ZodType, ZodTypeDef } from 'zod/v3';
 /** An entry of a rule file before validation. */
 export type RuleEntry = Readonly<Record<string, unknown>>;
 
-export type RuleIndex<Rule> = (indexKey: string) => readonly Rule[];
+type RuleIndex<Rule> = (indexKey: string) => readonly Rule[];
 
 const NO_RULES: readonly never[] = [];
 

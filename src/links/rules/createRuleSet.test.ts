@@ -7,6 +7,7 @@ const RULE = { family: 'Valid', match: 'exact', key: 'Click', hosts: null };
 function createRules(files) {
   return createRuleSet({
     paramRules: [],
+    contextRules: [],
     exceptions: [],
     redirectRules: [],
     pathRules: [],
@@ -40,6 +41,11 @@ test('skips a path rule with an invalid pattern', () => {
   const rule = { family: 'A', name: 'ID', hosts: ['a.example'], pattern: '/a' };
   const rules = createRules({ pathRules: [{ ...rule, pattern: '(' }, rule] });
   expect(rules.findPathRules(SITE)).toEqual([{ ...rule, pattern: /\/a/g }]);
+});
+
+test('skips a context rule that has no condition', () => {
+  const rules = createRules({ contextRules: [{ family: 'A', keys: ['s'] }] });
+  expect(rules.findContextRules(SITE, 's')).toEqual([]);
 });
 
 test('prefers an exact rule to a prefix rule', () => {

@@ -1,15 +1,13 @@
-import {
-  createRuleIndex,
-  type RuleEntry,
-  type RuleIndex,
-} from './createRuleIndex';
+import { createRuleIndex, type RuleEntry } from './createRuleIndex';
 import { matchesHost, parseSite, type Site } from './matchHost';
 import {
+  contextRuleSchema,
   exceptionSchema,
   MIN_PREFIX_LENGTH,
   paramRuleSchema,
   pathRuleSchema,
   redirectRuleSchema,
+  type ContextRule,
   type Exception,
   type ParamRule,
   type PathRule,
@@ -18,6 +16,7 @@ import {
 
 export interface RuleFiles {
   paramRules: readonly unknown[];
+  contextRules: readonly unknown[];
   exceptions: readonly unknown[];
   redirectRules: readonly unknown[];
   pathRules: readonly unknown[];
@@ -26,6 +25,7 @@ export interface RuleFiles {
 /** Every lookup returns only rules whose hosts match `site`. `key` is in lower case. */
 export interface RuleSet {
   findParamRule(site: Site, key: string): ParamRule | undefined;
+  findContextRules(site: Site, key: string): readonly ContextRule[];
   /** The exceptions for `key` that list no hosts. */
   findGlobalExceptions(key: string): readonly Exception[];
   findSiteExceptions(site: Site): readonly Exception[];
@@ -39,6 +39,10 @@ function readStrings(field: unknown): string[] {
 
 function getSiteNames(entry: RuleEntry): string[] {
   return readStrings(entry.hosts).map(pattern => parseSite(pattern).name);
+}
+
+function getLowerCaseKeys(entry: RuleEntry): string[] {
+  return readStrings(entry.keys).map(key => key.toLowerCase());
 }
 
 function getPrefixIndexKey(key: string): string {
@@ -62,11 +66,10 @@ function findMatch(
       );
 }
 
-function findForSite<Rule extends { hosts: string[] | null }>(
-  index: RuleIndex<Rule>,
+function filterBySite<Rule extends { hosts: string[] | null }>(
+  rules: readonly Rule[],
   site: Site,
 ): readonly Rule[] {
-  const rules = index(site.name);
   return rules.length === 0
     ? rules
     : rules.filter(rule => matchesHost(site, rule.hosts));
@@ -78,11 +81,15 @@ export function createRuleSet(files: RuleFiles): RuleSet {
     paramRuleSchema,
     getParamIndexKeys,
   );
+  const contextRules = createRuleIndex(
+    files.contextRules,
+    contextRuleSchema,
+    getLowerCaseKeys,
+  );
   const globalExceptions = createRuleIndex(
     files.exceptions,
     exceptionSchema,
-    entry =>
-      entry.hosts ? [] : readStrings(entry.keys).map(key => key.toLowerCase()),
+    entry => (entry.hosts ? [] : getLowerCaseKeys(entry)),
   );
   const siteExceptions = createRuleIndex(
     files.exceptions,
@@ -104,9 +111,10 @@ export function createRuleSet(files: RuleFiles): RuleSet {
     findParamRule: (site, key) =>
       findMatch(paramRules(key), site, key) ??
       findMatch(paramRules(getPrefixIndexKey(key)), site, key),
+    findContextRules: (site, key) => filterBySite(contextRules(key), site),
     findGlobalExceptions: globalExceptions,
-    findSiteExceptions: site => findForSite(siteExceptions, site),
-    findRedirectRules: site => findForSite(redirectRules, site),
-    findPathRules: site => findForSite(pathRules, site),
+    findSiteExceptions: site => filterBySite(siteExceptions(site.name), site),
+    findRedirectRules: site => filterBySite(redirectRules(site.name), site),
+    findPathRules: site => filterBySite(pathRules(site.name), site),
   };
 }

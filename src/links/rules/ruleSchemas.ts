@@ -32,6 +32,20 @@ export const paramRuleSchema = z
     `A prefix key needs at least ${MIN_PREFIX_LENGTH} characters`,
   );
 
+export const contextRuleSchema = z
+  .object({
+    family: text,
+    keys: lowerCaseTexts,
+    hosts: hosts.nullable().default(null),
+    path: regularExpression.optional(),
+    alongside: lowerCaseTexts.optional(),
+  })
+  .strict()
+  .refine(
+    rule => rule.alongside !== undefined || (rule.hosts && rule.path),
+    'A context rule needs alongside, or hosts and path',
+  );
+
 export const exceptionSchema = z
   .object({
     keep: z.enum(['url', 'keys']),
@@ -52,7 +66,11 @@ export const redirectRuleSchema = z
     kind: z.enum(['redirect', 'securityRedirect']).default('redirect'),
     hosts,
     path: text.startsWith('/').toLowerCase(),
-    target: z.union([z.enum(['segment', 'suffix']), lowerCaseTexts]),
+    target: z.union([
+      z.enum(['segment', 'nextSegment', 'suffix', 'tail']),
+      lowerCaseTexts,
+    ]),
+    after: text.optional(),
     encoding: z
       .enum(['percent', 'none', 'base64url', 'bing', 'proofpoint'])
       .default('percent'),
@@ -65,6 +83,7 @@ export const pathRuleSchema = z
   .strict();
 
 export type ParamRule = z.output<typeof paramRuleSchema>;
+export type ContextRule = z.output<typeof contextRuleSchema>;
 export type Exception = z.output<typeof exceptionSchema>;
 export type RedirectRule = z.output<typeof redirectRuleSchema>;
 export type PathRule = z.output<typeof pathRuleSchema>;

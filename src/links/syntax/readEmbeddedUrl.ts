@@ -8,6 +8,8 @@ const CJK_PUNCTUATION_PATTERN = /[!-~][，。、；：！？（）「」『』�
 const ABBREVIATION_PATTERN = /_(?:(?:[A-Z]\.){2,4}|(?:Inc|Ltd|Co|Jr|Sr)\.)$/;
 const MAX_ABBREVIATION_LENGTH = 9;
 const TRAILING_PUNCTUATION = '.,;:!?…\'"‘’“”«»`*';
+/** Bounds the interpreted work on a very long run of punctuation. */
+const MAX_TRAILING_PUNCTUATION_LENGTH = 100;
 
 const CLOSING_DELIMITERS: Readonly<Record<string, string>> = {
   '(': ')',
@@ -54,8 +56,12 @@ function trimTrailingPunctuation(token: string): string {
           index + 1,
         ),
       ));
+  const minimumEnd = Math.max(
+    0,
+    token.length - MAX_TRAILING_PUNCTUATION_LENGTH,
+  );
   let end = token.length;
-  while (end > 0 && isPunctuation(end - 1)) {
+  while (end > minimumEnd && isPunctuation(end - 1)) {
     end -= 1;
   }
   return token.slice(0, end);

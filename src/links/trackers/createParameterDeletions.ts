@@ -1,6 +1,6 @@
 import type { Deletion } from '../deletions';
-import type { ParamRule } from '../rules/ruleSchemas';
 import type { Parameter } from '../syntax/parseParameters';
+import type { MatchedRules } from './matchRules';
 
 /**
  * Returns the deletions, with their separators, for the `parameters` that have a rule at the same
@@ -9,7 +9,7 @@ import type { Parameter } from '../syntax/parseParameters';
 export function createParameterDeletions(
   url: string,
   parameters: readonly Parameter[],
-  rules: readonly (ParamRule | undefined)[],
+  rules: MatchedRules,
 ): Deletion[] {
   const deletions: Deletion[] = [];
   const isListEmptied = parameters.every(

@@ -1,7 +1,7 @@
 import { deleteRanges, type Deletion } from '../deletions';
 import type { RuleSet } from '../rules/createRuleSet';
 import type { Site } from '../rules/matchHost';
-import type { Exception, ParamRule } from '../rules/ruleSchemas';
+import type { Exception } from '../rules/ruleSchemas';
 import {
   parseFragmentParameters,
   parseQueryParameters,
@@ -16,8 +16,7 @@ import {
   keepsUrl,
 } from './exceptions';
 import { findPathDeletions } from './findPathDeletions';
-
-type MatchedRules = readonly (ParamRule | undefined)[];
+import { matchRules, type MatchedRules } from './matchRules';
 
 function getUntrackedQuery(
   url: string,
@@ -53,12 +52,17 @@ export function findTrackerDeletions(
   rules: RuleSet,
 ): Deletion[] {
   const pathDeletions = findPathDeletions(parsedUrl, rules.findPathRules(site));
+  const { origin, path } = parsedUrl;
+  const untrackedPath =
+    pathDeletions.length === 0
+      ? path
+      : deleteRanges(origin + path, pathDeletions).slice(origin.length);
   const query = parseQueryParameters(parsedUrl);
-  const queryRules = query.map(({ key }) => rules.findParamRule(site, key));
+  const queryRules = matchRules(query, site, untrackedPath, rules);
   const fragment = parseFragmentParameters(parsedUrl);
   // A fragment component without a value is an anchor.
-  const fragmentRules = fragment.map(({ key, valueStart }) =>
-    valueStart === null ? undefined : rules.findParamRule(site, key),
+  const fragmentRules = matchRules(fragment, site, untrackedPath, rules).map(
+    (rule, index) => (fragment[index]?.valueStart === null ? undefined : rule),
   );
   if (
     pathDeletions.length === 0 &&
@@ -70,11 +74,9 @@ export function findTrackerDeletions(
 
   let exceptions = findExceptions(site, query.concat(fragment), rules);
   if (exceptions.some(({ contains }) => contains !== undefined)) {
-    const { origin, path } = parsedUrl;
     exceptions = filterByCondition(
       exceptions,
-      deleteRanges(origin + path, pathDeletions).slice(origin.length) +
-        getUntrackedQuery(url, query, queryRules),
+      untrackedPath + getUntrackedQuery(url, query, queryRules),
     );
   }
   if (exceptions.some(exception => keepsUrl(exception, query))) {
