@@ -14,6 +14,18 @@ test.each([
     'desk@mail.\nexample.org',
     'desk@mail.example.org',
   ],
+  [
+    'Email: front_\ndesk@example.org',
+    'front_\ndesk@example.org',
+    'front_desk@example.org',
+  ],
+  [
+    'Email: front.\ndesk@example.org',
+    'front.\ndesk@example.org',
+    'front.desk@example.org',
+  ],
+  ['Write to us.\ndesk@example.org', 'desk@example.org', 'desk@example.org'],
+  ['see you\nsoon.\ndesk@example.org', 'desk@example.org', 'desk@example.org'],
   ['Email :desk@example.org', 'desk@example.org', 'desk@example.org'],
   ['desk@example.org.Thanks', 'desk@example.org', 'desk@example.org'],
 ])('finds the email address in %j', (text, value, normalized) => {

@@ -94,6 +94,12 @@ describe('a label and its value', () => {
     expect(getValues(text)).toEqual([`confirmation ${expectedValue}`]);
   });
 
+  test('two groups of capitals are one value', () => {
+    expect(detectItems('Code: WXKP QRTM')).toMatchObject([
+      { normalized: 'WXKPQRTM' },
+    ]);
+  });
+
   test('side-by-side labels take their values in order', () => {
     expect(detectItems('Booking number PIN\n7730912448 5528')).toMatchObject([
       { value: '7730912448', label: 'Booking number' },

@@ -36,6 +36,8 @@ test.each([
   ['a screen that is not about Wi-Fi', 'Sign in\nPassword: oatmilk77'],
   ['a message', 'Free Wi-Fi\nNo password required'],
   ['an instruction', 'Wi-Fi password: ask at reception'],
+  ['a heading that starts with Key', 'Wireless mouse\nKey benefits'],
+  ['a phrase that starts with Pass', 'Travel router\nPass anywhere'],
   ['a masked field', 'Wi-Fi\nPassword ••••••••'],
   ['an empty field above a button', 'Wi-Fi\nPassword\nAdvanced options'],
 ])('finds no password in %s', (_name, text) => {

@@ -1,6 +1,7 @@
 import { isInterfaceWord } from '../evidence/codeShapes';
 import { FUNCTION_WORDS } from '../tables/vocabulary';
 import {
+  AMBIGUOUS_TERMS,
   KEY_TERMS,
   NETWORK_TERMS,
   OTHER_PASSWORD_OWNERS,
@@ -178,7 +179,14 @@ function detectAfterLabel(
   );
   const networkName = findNetworkName(screen, label.startIndex);
   const isField = networkName !== null && separator === ' ';
-  return separator !== '' && isPassword(text, password, separator, isField)
+  const startsPhrase =
+    AMBIGUOUS_TERMS.includes(label.text) &&
+    separator === ' ' &&
+    !isField &&
+    !/\d/.test(password.text);
+  return separator !== '' &&
+    !startsPhrase &&
+    isPassword(text, password, separator, isField)
     ? createCandidate(password, networkName)
     : undefined;
 }

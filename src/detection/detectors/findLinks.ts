@@ -1,7 +1,12 @@
 import { LinkifyIt } from 'linkify-it';
 import { isInterfaceWord } from '../evidence/codeShapes';
 import { ADDITIONAL_DOMAINS } from '../tables/topLevelDomains';
-import { getLinePrefix, isTruncated, matchAt } from '../text/spans';
+import {
+  getLinePrefix,
+  getTextBefore,
+  isTruncated,
+  matchAt,
+} from '../text/spans';
 import type { TextSpan } from '../types';
 
 /** A URL or an email address. `text` has no line breaks, even if the span has. */
@@ -19,6 +24,8 @@ const WORD_SEPARATOR = /[\s\u3001-\u9fff]/;
 const NEXT_LINE_WORD = /\n\S{1,200}(?!\S)/y;
 const STARTS_NEW_VALUE = /^(?:https?:|www\.|[\d/.:-]{3,10}$)|@|:$/i;
 const INCOMPLETE_EMAIL = /\w@(?:[\w-]+\.?)?$/;
+/** The start of an email address that wraps before its `@`. Without a label, a full stop ends a sentence. */
+const WRAPPED_LOCAL_PART = /(?:^|\s)((?<=mail: )[a-z\d]+\.|[a-z\d]+[_-])\n$/;
 const INCOMPLETE_URL =
   /(?:\.[a-z]+\/\S*[-_=&?%](?<!==)|:\/\/(?:[\w-]+[.-])?|^www\.)$/i;
 const URL_WITH_PATH = /\.[a-z]+\/\S*[^.,!)]$|\.[a-z]+\/$/i;
@@ -72,6 +79,13 @@ function readWord(text: string, hintIndex: number): TextSpan {
   }
   let word = matchAt(text, startIndex, WORD_END);
   let endIndex = startIndex + word.length;
+  const wrappedStart =
+    word.includes('@') &&
+    WRAPPED_LOCAL_PART.exec(getTextBefore(text, startIndex))?.[1];
+  if (wrappedStart) {
+    word = wrappedStart + word;
+    startIndex -= wrappedStart.length + 1;
+  }
   let lineLength =
     getLinePrefix(text, { startIndex, endIndex }).length + word.length;
   while (word.length <= MAX_WORD_LENGTH) {

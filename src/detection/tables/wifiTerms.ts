@@ -16,6 +16,9 @@ export const KEY_TERMS = parseList(
   'key, code, access key, access code, schlüssel',
 );
 
+/** Labels that also start ordinary phrases, such as `Key features`. */
+export const AMBIGUOUS_TERMS = parseList('key, pass');
+
 /** Words before a password label that show it belongs to something else. */
 export const OTHER_PASSWORD_OWNERS = parseList(`
   admin, administrator, login, router login, settings, device, account, web, management, access,

@@ -12,6 +12,7 @@ const MIXED_GROUPS = [
   '(?=[A-Z ]{0,13}\\d)[A-Z\\d]{4}(?: [A-Z\\d]{4}){2,5}',
   '(?=[A-Z]{0,3}\\d)[A-Z\\d]{4} (?=[A-Z]{0,3}\\d)[A-Z\\d]{4}',
   '(?=[A-Z]{0,2}\\d)[A-Z\\d]{3} (?=[A-Z]{0,2}\\d)[A-Z\\d]{3}',
+  '(?<=: )[A-Z]{4} [A-Z]{4}(?=\\n|$)', // the whole value of a field
 ].join('|');
 const HAS_DIGIT_OR_CAPITALS =
   '(?=[A-Za-z/_-]{0,24}\\d|[A-Z][A-Z-]{2}(?:[A-Z-]|\\.\\d{4}-))';
