@@ -61,6 +61,15 @@ test.describe('a Lifted row', () => {
   });
 });
 
+test('a new screenshot scrolls Lifted to the top', async ({ preview }) => {
+  await getButton(preview, /^Open marlowe/).scrollIntoViewIfNeeded();
+
+  await preview.addScreenshot({ text: 'Your code is 771204' });
+  await preview.openApp();
+
+  await expect(getButton(preview, 'Copy 771204')).toBeInViewport();
+});
+
 test.describe('Capture detail', () => {
   test.use({ hasTouch: true });
 
@@ -74,6 +83,27 @@ test.describe('Capture detail', () => {
       .dblclick({ position: { x: 10, y: 12 } });
 
     expect(await page.evaluate(() => String(getSelection()))).toBe('Your');
+  });
+
+  test('lets a drag on the unzoomed screenshot scroll the page', async ({
+    page,
+    preview,
+  }) => {
+    await getButton(preview, 'Enlarge screenshot').click();
+    const image = preview.screen.getByTestId('zoomed-image');
+    const { x, y, width } = await getBox(image);
+    const session = await page.context().newCDPSession(page);
+
+    for (let offset = 400; offset >= 100; offset -= 30) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: offset === 400 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: x + width / 2, y: y + offset }],
+      });
+    }
+
+    await expect
+      .poll(async () => (await getBox(image)).y)
+      .toBeLessThan(y - 100);
   });
 
   test('zooms the screenshot with a pinch', async ({ page, preview }) => {

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 
 const SAMPLE_VALUES = {
   Booking: ['K7QX2M', '+1 555 010 2288'],
-  Parcel: ['9400111201080805483016', '418 Alder St, Portland, OR 97204'],
+  Parcel: ['9400 1112 0108 0805 4830 16', '418 Alder St, Portland, OR 97204'],
   'Wi-Fi': ['harbor-lantern-42'],
   'SMS code': ['482913'],
   Restaurant: [

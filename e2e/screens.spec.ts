@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { MIN_TARGET_SIZE } from '../src/theme/metrics';
 import { SCENARIOS } from './screens/screenStates';
 import { expect, test } from './support/fixtures';
 
-const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   'button, input, [role=radio], [role=switch], [role=tab]';
 

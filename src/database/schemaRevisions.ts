@@ -27,7 +27,8 @@ export const SCHEMA_REVISIONS: SchemaRevision[] = [
         has_requested_photo_access INTEGER NOT NULL DEFAULT 0,
         last_clipboard_hash TEXT,
         import_minimum_at TEXT,
-        import_cursor_at TEXT
+        import_cursor_at TEXT,
+        uncompacted_delete_count INTEGER NOT NULL DEFAULT 0
       )`,
       'INSERT INTO app_state (id) VALUES (1)',
 

@@ -1,5 +1,5 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDependencies } from '../context/DependenciesContext';
 import { useToastControls } from '../context/ToastProvider';
 import { MAX_URL_LENGTH } from '../links/limits';
@@ -8,6 +8,7 @@ import type { LinkOutcome } from '../usecases/links/LinkOutcome';
 import { startForegroundHandler } from '../usecases/startForegroundHandler';
 import { formatCount } from '../utils/formatCount';
 import { formatRemovedParams } from '../utils/formatRemovedParams';
+import { useArrivalListener } from './useArrivalListener';
 import { useTextActions } from './useTextActions';
 
 type SharedOutcome = Extract<LinkOutcome, { type: 'shared' }>;
@@ -19,9 +20,18 @@ export function useForegroundHandler(
   const dependencies = useDependencies();
   const { showToast, dismissToast } = useToastControls();
   const { copyOriginal } = useTextActions();
+  const hasPresentedShare = useRef(false);
+
+  // New rows are on the tabs, but a share's screen takes precedence.
+  useArrivalListener(() => {
+    if (!hasPresentedShare.current) {
+      navigation.navigate('Home', undefined, { pop: true });
+    }
+  });
 
   useEffect(() => {
     function presentShare({ linkId, cleaned, isCopied }: SharedOutcome): void {
+      hasPresentedShare.current = true;
       if (linkId === null) {
         navigation.navigate('AlreadyClean', { url: cleaned }, { pop: true });
       } else {
@@ -29,7 +39,8 @@ export function useForegroundHandler(
       }
       if (isCopied) {
         dependencies.haptics.playSuccess();
-        showToast({ slot: 'clean', message: 'Clean link copied' });
+        dismissToast('clean');
+        showToast({ message: 'Clean link copied' });
       } else {
         showToast({
           tone: 'info',
@@ -72,13 +83,14 @@ export function useForegroundHandler(
     }
 
     return startForegroundHandler(dependencies, presentOutcome);
-  }, [copyOriginal, dependencies, navigation, showToast]);
+  }, [copyOriginal, dependencies, dismissToast, navigation, showToast]);
 
-  // After the user leaves, Undo could overwrite something newer on the clipboard.
   useEffect(
     () =>
       dependencies.lifecycle.subscribe(event => {
         if (event === 'background') {
+          hasPresentedShare.current = false;
+          // Undo could overwrite whatever the user copies in another app.
           dismissToast('clean');
         }
       }),

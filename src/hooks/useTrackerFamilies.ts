@@ -5,6 +5,30 @@ import {
 } from '../links/listTrackerFamilies';
 import { foldSearchText } from '../utils/searchText';
 
+/** These lead their section. The rest follow by name. */
+const BEST_KNOWN_NAMES = [
+  'Campaign tags',
+  'Google Ads',
+  'Google Analytics',
+  'Facebook',
+  'Instagram',
+  'TikTok',
+  'Microsoft Ads',
+  'Mailchimp',
+  'HubSpot',
+  'YouTube',
+  'Amazon',
+  'Spotify',
+  'X (Twitter)',
+  'LinkedIn',
+  'Reddit',
+];
+
+function getRank({ name }: TrackerFamily): number {
+  const index = BEST_KNOWN_NAMES.indexOf(name);
+  return index === -1 ? BEST_KNOWN_NAMES.length : index;
+}
+
 /** `utm_source` matches the prefix key `utm_*`, as the cleaner would match it. */
 function matchesTerm(family: TrackerFamily, term: string): boolean {
   const { name, keys, hosts } = family;
@@ -24,7 +48,11 @@ export function useTrackerFamilies(searchTerms: string[]): TrackerFamily[] {
     () =>
       families
         .filter(family => searchTerms.every(term => matchesTerm(family, term)))
-        .sort((left, right) => Number(right.isGlobal) - Number(left.isGlobal)),
+        .sort(
+          (left, right) =>
+            Number(right.isGlobal) - Number(left.isGlobal) ||
+            getRank(left) - getRank(right),
+        ),
     [families, searchTerms],
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -6,11 +7,12 @@ import {
 } from 'react-native-gesture-handler';
 import {
   clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
-  useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS } from '../theme/metrics';
 import type { Size } from '../types/geometry';
 
@@ -20,37 +22,57 @@ const MAX_FRAME_WIDTHS = 3;
 const TIMING = { duration: MOTION_DURATION_MS };
 
 /**
- * Pinch, drag and double-tap for an image that is centred in `frame`.
- * `fitScale` is the scale at which all of `image` is visible.
+ * Pinch, drag and double-tap for an image that is centred in `frame`. It starts
+ * top-aligned at `startScale`, and zooms out until all of it fits inside `margin`.
  */
-export function useZoomGesture(image: Size, frame: Size, fitScale: number) {
-  const zoom = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
-  const isZoomed = useDerivedValue(() => zoom.value > 1);
+export function useZoomGesture(
+  image: Size,
+  frame: Size,
+  startScale: number,
+  margin: number,
+) {
+  const fitScale = Math.min(
+    startScale,
+    (frame.height - 2 * margin) / image.height,
+  );
+  const maxScale = (frame.width * MAX_FRAME_WIDTHS) / image.width;
+  const doubleTapScale = Math.max(2 * startScale, frame.width / image.width);
 
-  const fittedWidth = image.width * fitScale;
-  const fittedHeight = image.height * fitScale;
-  const fillZoom = Math.max(2, frame.width / fittedWidth);
-  const maxZoom = (frame.width * MAX_FRAME_WIDTHS) / fittedWidth;
-
-  function clampOffset(x: number, y: number, atZoom: number) {
+  function clampOffset(x: number, y: number, atScale: number) {
     'worklet';
-    const maxX = Math.max(0, (fittedWidth * atZoom - frame.width) / 2);
-    const maxY = Math.max(0, (fittedHeight * atZoom - frame.height) / 2);
+    const maxX = Math.max(0, (image.width * atScale - frame.width) / 2);
+    const maxY = Math.max(
+      0,
+      (image.height * atScale - frame.height) / 2 + margin,
+    );
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   }
 
-  /** The offset that keeps the frame point (`focalX`, `focalY`) still at `nextZoom`. */
-  function getOffsetAtZoom(nextZoom: number, focalX: number, focalY: number) {
+  const startOffset = clampOffset(0, Infinity, startScale);
+  const scale = useSharedValue(startScale);
+  const offsetX = useSharedValue(startOffset.x);
+  const offsetY = useSharedValue(startOffset.y);
+
+  const [isZoomed, setIsZoomed] = useState(false);
+  useAnimatedReaction(
+    () => scale.value > startScale,
+    (isAboveStart, wasAboveStart) => {
+      if (isAboveStart !== Boolean(wasAboveStart)) {
+        scheduleOnRN(setIsZoomed, isAboveStart);
+      }
+    },
+  );
+
+  /** The offset that keeps the frame point (`focalX`, `focalY`) still at `nextScale`. */
+  function getOffsetAtScale(nextScale: number, focalX: number, focalY: number) {
     'worklet';
-    const ratio = nextZoom / zoom.value;
+    const ratio = nextScale / scale.value;
     const x = focalX - frame.width / 2;
     const y = focalY - frame.height / 2;
     return clampOffset(
       x + (offsetX.value - x) * ratio,
       y + (offsetY.value - y) * ratio,
-      nextZoom,
+      nextScale,
     );
   }
 
@@ -58,9 +80,9 @@ export function useZoomGesture(image: Size, frame: Size, fitScale: number) {
     testID: 'screenshot-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
-      const nextZoom = clamp(zoom.value * scaleChange, 1, maxZoom);
-      const offset = getOffsetAtZoom(nextZoom, focalX, focalY);
-      zoom.value = nextZoom;
+      const nextScale = clamp(scale.value * scaleChange, fitScale, maxScale);
+      const offset = getOffsetAtScale(nextScale, focalX, focalY);
+      scale.value = nextScale;
       offsetX.value = offset.x;
       offsetY.value = offset.y;
     },
@@ -74,7 +96,7 @@ export function useZoomGesture(image: Size, frame: Size, fitScale: number) {
       const offset = clampOffset(
         offsetX.value + changeX,
         offsetY.value + changeY,
-        zoom.value,
+        scale.value,
       );
       offsetX.value = offset.x;
       offsetY.value = offset.y;
@@ -85,9 +107,9 @@ export function useZoomGesture(image: Size, frame: Size, fitScale: number) {
     numberOfTaps: 2,
     onActivate: ({ x, y }) => {
       'worklet';
-      const nextZoom = isZoomed.value ? 1 : fillZoom;
-      const offset = getOffsetAtZoom(nextZoom, x, y);
-      zoom.value = withTiming(nextZoom, TIMING);
+      const nextScale = isZoomed ? startScale : doubleTapScale;
+      const offset = isZoomed ? startOffset : getOffsetAtScale(nextScale, x, y);
+      scale.value = withTiming(nextScale, TIMING);
       offsetX.value = withTiming(offset.x, TIMING);
       offsetY.value = withTiming(offset.y, TIMING);
     },
@@ -97,9 +119,13 @@ export function useZoomGesture(image: Size, frame: Size, fitScale: number) {
     transform: [
       { translateX: offsetX.value },
       { translateY: offsetY.value },
-      { scale: fitScale * zoom.value },
+      { scale: scale.value },
     ],
   }));
 
-  return { gesture: useSimultaneousGestures(pinch, pan, doubleTap), zoomStyle };
+  return {
+    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
+    isZoomed,
+    zoomStyle,
+  };
 }

@@ -1,5 +1,6 @@
 import type { RecordKey, Timestamp } from '../types/history';
 import type { SqlExecutor } from '../types/sql';
+import { deleteRows } from './compactionRepository';
 
 const TABLE_NAMES: Record<RecordKey['type'], string> = {
   link: 'cleaned_links',
@@ -32,10 +33,11 @@ export async function writeDeletionMark(
 
 /** Does nothing when `record` has lost its mark, as a link that is cleaned again does. */
 export async function purgeMarkedRecord(
-  executor: SqlExecutor,
+  transaction: SqlExecutor,
   record: RecordKey,
 ): Promise<void> {
-  await executor.execute(
+  await deleteRows(
+    transaction,
     `DELETE FROM ${TABLE_NAMES[record.type]}
      WHERE id = ? AND deleted_at IS NOT NULL`,
     [record.id],
@@ -46,7 +48,8 @@ export async function purgeAllMarkedRecords(
   transaction: SqlExecutor,
 ): Promise<void> {
   for (const tableName of Object.values(TABLE_NAMES)) {
-    await transaction.execute(
+    await deleteRows(
+      transaction,
       `DELETE FROM ${tableName} WHERE deleted_at IS NOT NULL`,
     );
   }
@@ -56,20 +59,18 @@ export async function purgeAllMarkedRecords(
 export async function deleteUnpinnedRecords(
   transaction: SqlExecutor,
 ): Promise<void> {
-  await transaction.execute(
+  await deleteRows(
+    transaction,
     'DELETE FROM cleaned_links WHERE pinned_at IS NULL',
   );
-  await transaction.execute(
+  await deleteRows(
+    transaction,
     `DELETE FROM detected_items WHERE pinned_at IS NULL
        AND capture_id NOT IN (SELECT id FROM captures WHERE pinned_at IS NOT NULL)`,
   );
-  await transaction.execute(
+  await deleteRows(
+    transaction,
     `DELETE FROM captures WHERE pinned_at IS NULL
        AND id NOT IN (SELECT capture_id FROM detected_items)`,
   );
-}
-
-/** Rebuilds the file. `secure_delete` misses the stale copies that page splits leave behind. */
-export async function compactDatabase(executor: SqlExecutor): Promise<void> {
-  await executor.execute('VACUUM');
 }

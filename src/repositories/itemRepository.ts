@@ -77,15 +77,14 @@ export function listCaptureItems(
   );
 }
 
-export async function countPinnedItems(
+export async function countPinnedItemsOfMarkedCaptures(
   executor: SqlExecutor,
-  captureId: string,
 ): Promise<number> {
   const row = await selectRow<{ itemCount: number }>(
     executor,
     `SELECT count(pinned_at) AS itemCount FROM detected_items
-     WHERE capture_id = ? AND deleted_at IS NULL`,
-    [captureId],
+     WHERE deleted_at IS NULL
+       AND capture_id IN (SELECT id FROM captures WHERE deleted_at IS NOT NULL)`,
   );
   return row.itemCount;
 }

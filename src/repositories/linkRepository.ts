@@ -7,6 +7,7 @@ import type {
 } from '../types/history';
 import type { Removal } from '../types/removal';
 import type { SqlExecutor } from '../types/sql';
+import { KIND_NAMES } from '../utils/kindNames';
 import { foldSearchText } from '../utils/searchText';
 import {
   createSearchCondition,
@@ -51,7 +52,7 @@ export async function upsertLink(
       link.cleaned,
       JSON.stringify(link.removals),
       link.original,
-      foldSearchText(link.cleaned),
+      foldSearchText(`${link.cleaned}\n${KIND_NAMES.url}`),
     ],
   );
   return row.id;

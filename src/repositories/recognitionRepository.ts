@@ -2,6 +2,7 @@ import { v7 as createUuid } from 'uuid';
 import type { Detection } from '../types/detection';
 import type { Timestamp } from '../types/history';
 import type { SqlExecutor } from '../types/sql';
+import { KIND_NAMES } from '../utils/kindNames';
 import { foldSearchText } from '../utils/searchText';
 
 export const MAX_AUTOMATIC_ATTEMPTS = 3;
@@ -66,8 +67,15 @@ export async function markCaptureFailed(
   ]);
 }
 
-function createItemSearchText({ value, normalized, label }: Detection): string {
-  return foldSearchText([...new Set([value, normalized, label])].join('\n'));
+function createItemSearchText({
+  kind,
+  value,
+  normalized,
+  label,
+}: Detection): string {
+  return foldSearchText(
+    [...new Set([value, normalized, label, KIND_NAMES[kind]])].join('\n'),
+  );
 }
 
 /** Stores a recognition result. Does nothing when the capture has been purged. */

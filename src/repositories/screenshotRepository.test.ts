@@ -99,7 +99,7 @@ describe('search', () => {
   });
 
   it('agrees with a substring test on random symbols', async () => {
-    const symbol = fc.constantFrom(..."ab%_*?[]^-\\'");
+    const symbol = fc.constantFrom(..."ab%_*?[]^\\'");
     const createWord = (maxLength: number) =>
       fc.string({ unit: symbol, minLength: 1, maxLength, size: 'max' });
     await app.captureAndReopen(

@@ -37,13 +37,6 @@ export const LiftedScreen = () => {
     setKind(null);
   }
 
-  // A new user starts here. Every later access state is explained on Captures.
-  const accessOffer = (
-    <PhotoAccessNotice
-      access={photoAccess === 'notAsked' ? 'notAsked' : null}
-    />
-  );
-
   return (
     <TabLayout title="Lifted" status={<ReadingIndicator />}>
       <HistoryList
@@ -60,7 +53,12 @@ export const LiftedScreen = () => {
             <KindFilter selectedKind={kind} onSelect={setKind} />
           </>
         }
-        banner={accessOffer}
+        // A new user starts here. Once there are rows, a refusal is explained on Captures only.
+        banner={
+          <PhotoAccessNotice
+            access={photoAccess === 'notAsked' ? photoAccess : null}
+          />
+        }
         emptyState={
           <View style={styles.emptyState}>
             <StatusMessage
@@ -68,7 +66,7 @@ export const LiftedScreen = () => {
               title="Nothing lifted yet"
               message="Copy a link or take a screenshot, then come back."
             />
-            {accessOffer}
+            <PhotoAccessNotice access={photoAccess} />
           </View>
         }
         renderRow={(entry, position) => (

@@ -32,12 +32,16 @@ export const TrackerFamiliesScreen = () => {
       </View>
       <SectionedList
         rows={createSectionRows(families, ({ name }) => name, getSectionTitle)}
-        filterKey={searchText}
+        scrollResetKey={searchText}
         renderHeader={family => (
           <SectionTitle>{getSectionTitle(family)}</SectionTitle>
         )}
         renderItem={(family, position) => (
-          <TrackerFamilyRow family={family} {...position} />
+          <TrackerFamilyRow
+            family={family}
+            showsAllKeys={searchTerms.length > 0}
+            {...position}
+          />
         )}
         ListEmptyComponent={
           <NoResultsMessage onReset={() => setSearchText('')} />

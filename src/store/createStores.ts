@@ -15,6 +15,8 @@ export interface ImportState {
 interface HistoryState {
   /** Increases after each write to links, items or captures, so that queries reload. */
   revision: number;
+  /** Increases when opening the app adds a link or a capture. */
+  arrivalCount: number;
   /** The marked records that Undo would restore. */
   pendingDeletions: RecordKey[];
 }
@@ -31,6 +33,7 @@ export function createStores(settings: Settings) {
     })),
     historyStore: createStore<HistoryState>(() => ({
       revision: 0,
+      arrivalCount: 0,
       pendingDeletions: [],
     })),
   };

@@ -1,3 +1,4 @@
+import { compactDatabase } from '../repositories/compactionRepository';
 import type { LifecycleEvent } from '../services/AppLifecycle';
 import { logError } from '../utils/logError';
 import type { Dependencies } from './createDependencies';
@@ -37,6 +38,10 @@ export function startForegroundHandler(
   function handleEvent(event: LifecycleEvent): void {
     if (event === 'background') {
       isInForeground = false;
+      // Compaction blocks every query, so it runs when nobody is waiting.
+      compactDatabase(dependencies.database).catch(error =>
+        logError('compactDatabase', error),
+      );
     } else if (event === 'active' && !isInForeground) {
       isInForeground = true;
       handleForeground(dependencies, onOutcome);

@@ -1,5 +1,8 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
+/** Dropped, so that `wifi` finds `Wi-Fi`. */
+const HYPHENS = /[-\u2010-\u2015]/g;
+
 /** Letters that Unicode does not decompose, with the spelling that people type for them. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -18,12 +21,13 @@ const REPLACED_LETTERS = new RegExp(
   'g',
 );
 
-/** Removes case and accents. SQLite folds ASCII only, so rows store this form. */
+/** Removes case, accents and hyphens. SQLite folds ASCII only, so rows store this form. */
 export function foldSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
+    .replace(HYPHENS, '')
     .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 

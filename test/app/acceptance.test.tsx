@@ -23,12 +23,12 @@ import {
 } from './support/queries';
 import {
   BOOKING_TEXT,
-  CLEAN_URL,
+  CLEAN_LINK,
   CODE,
   createNotes,
   LINK_TITLE,
   PHONE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import { openTab, pressButton, selectOption } from './support/userActions';
 
@@ -43,15 +43,15 @@ function listStoredCaptureTexts(): string[] {
 }
 
 test('1: opening the app cleans the copied link and lists it', async () => {
-  await launchWithClipboard(TRACKED_URL);
+  await launchWithClipboard(TRACKED_LINK);
 
-  expect(device.clipboard.text).toBe(CLEAN_URL);
+  expect(device.clipboard.text).toBe(CLEAN_LINK);
   expect(listToasts()).toEqual(['Removed 2: utm_source, fbclid']);
   expect(listRowValues()).toEqual([LINK_TITLE]);
 });
 
 test('2: reopening the app adds no toast and no record', async () => {
-  await launchWithClipboard(TRACKED_URL);
+  await launchWithClipboard(TRACKED_LINK);
 
   await reopenApp();
 

@@ -138,26 +138,27 @@ describe('the screenshot', () => {
   });
 
   test('zooms with a pinch', async () => {
-    const fittedScale = getImageScale();
+    const startScale = getImageScale();
 
     await pinchImage(2);
 
-    expect(getImageScale()).toBeCloseTo(2 * fittedScale);
+    expect(getImageScale()).toBeCloseTo(2 * startScale);
   });
 
-  test('does not shrink below its fitted size', async () => {
-    const fittedScale = getImageScale();
+  test('shrinks no further than its full height', async () => {
+    const fittedHeight = 248;
+    const imageHeight = 844;
 
-    await pinchImage(0.5);
+    await pinchImage(0.1);
 
-    expect(getImageScale()).toBeCloseTo(fittedScale);
+    expect(getImageScale()).toBeCloseTo(fittedHeight / imageHeight);
   });
 
   test('grows with the enlarge button', async () => {
-    const fittedScale = getImageScale();
+    const startScale = getImageScale();
 
     await pressButton('Enlarge screenshot');
 
-    expect(getImageScale()).toBeGreaterThan(fittedScale);
+    expect(getImageScale()).toBeGreaterThan(startScale);
   });
 });

@@ -23,7 +23,7 @@ import {
   LINK_TITLE,
   PHONE,
   SAVE_FAILED_MESSAGE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import { advanceTimers } from './support/timers';
 import {
@@ -31,6 +31,7 @@ import {
   openTab,
   pressButton,
   pressRow,
+  pullToRefresh,
 } from './support/userActions';
 
 const UNDO_DURATION_MS = 5_000;
@@ -118,7 +119,7 @@ describe('deleting an item', () => {
 
   test('keeps its Undo when a link is cleaned', async () => {
     await deleteRow(CODE);
-    device.clipboard.text = TRACKED_URL;
+    device.clipboard.text = TRACKED_LINK;
 
     await reopenApp();
 
@@ -203,7 +204,7 @@ describe('swiping a row', () => {
 });
 
 test('deleting the only link shows the empty state', async () => {
-  await launchWithClipboard(TRACKED_URL);
+  await launchWithClipboard(TRACKED_LINK);
 
   await deleteRow(LINK_TITLE);
 
@@ -222,6 +223,15 @@ describe('deleting a capture that has a pinned item', () => {
   test('says that the item goes with it', () => {
     expect(listCardTexts()).toEqual([]);
     expect(listToasts()).toContain('Capture deleted, with 1 pinned item');
+  });
+
+  test('still says so after another deletion', async () => {
+    device.photoLibrary.addScreenshot('Note');
+    await pullToRefresh();
+
+    await deleteRow('Note');
+
+    expect(listToasts()).toContain('2 deleted, with 1 pinned item');
   });
 
   test('removes its items from Lifted', async () => {

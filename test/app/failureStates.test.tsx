@@ -27,7 +27,7 @@ import {
   CODE,
   LINK_TITLE,
   PHONE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import { openTab, pressButton } from './support/userActions';
 
@@ -78,7 +78,7 @@ describe.each([
 
     beforeEach(() => {
       takeScreenshots(BOOKING_TEXT);
-      return launchWithClipboard(TRACKED_URL);
+      return launchWithClipboard(TRACKED_LINK);
     });
 
     test('shows a loading state until its query ends', async () => {
@@ -133,7 +133,7 @@ describe('the database', () => {
   test('of a newer version asks for an update and is left unchanged', async () => {
     device.sqlite.run('PRAGMA user_version = 999');
 
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
 
     expect(getHeading('Update Winnow')).toBeOnTheScreen();
     expect(countStoredRows('cleaned_links')).toBe(1);

@@ -22,7 +22,7 @@ import {
   HOUR_MS,
   LINK_TITLE,
   PHONE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import {
   enterSearch,
@@ -38,7 +38,7 @@ const ALL_VALUES = [LINK_TITLE, CAFE_CODE, CODE, PHONE];
 async function launchWithHistory(): Promise<void> {
   takeScreenshots(BOOKING_TEXT, CAFE_TEXT);
   device.clock.advance(1000);
-  await launchWithClipboard(TRACKED_URL);
+  await launchWithClipboard(TRACKED_LINK);
 }
 
 describe('Lifted', () => {

@@ -19,15 +19,15 @@ import {
   listToasts,
 } from './support/queries';
 import {
-  CLEAN_URL,
+  CLEAN_LINK,
   createUrlWithTrackers,
   LINK_TITLE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import { advanceTimers } from './support/timers';
 import { pressButton } from './support/userActions';
 
-const TOO_LONG_URL = TRACKED_URL.padEnd(MAX_URL_LENGTH + 1, 'a');
+const TOO_LONG_URL = TRACKED_LINK.padEnd(MAX_URL_LENGTH + 1, 'a');
 const TOO_LONG_MESSAGE =
   'This link is over 100,000 characters, so it was left unchanged.';
 
@@ -40,32 +40,32 @@ describe('a copied link', () => {
   });
 
   test('is listed with its source and its removal count', async () => {
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
 
     expect(getRowBody(LINK_TITLE)).toHaveTextContent(/2 removed.*Clipboard/);
   });
 
   test('is restored by Undo, which keeps the row', async () => {
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
 
     await pressButton('Undo');
 
-    expect(device.clipboard.text).toBe(TRACKED_URL);
+    expect(device.clipboard.text).toBe(TRACKED_LINK);
     expect(listToasts()).toEqual(['Original link copied']);
     expect(listRowValues()).toEqual([LINK_TITLE]);
   });
 
   test('is not cleaned again after Undo', async () => {
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
     await pressButton('Undo');
 
     await reopenApp();
 
-    expect(device.clipboard.text).toBe(TRACKED_URL);
+    expect(device.clipboard.text).toBe(TRACKED_LINK);
   });
 
   test('loses its Undo when the app enters the background', async () => {
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
 
     await leaveApp();
 
@@ -73,7 +73,7 @@ describe('a copied link', () => {
   });
 
   test('loses its Undo after five seconds', async () => {
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
 
     await advanceTimers(4_800);
     expect(listToasts()).toHaveLength(1);
@@ -91,12 +91,12 @@ describe('a copied link', () => {
 
   test('is left unchanged, with an error, when it cannot be saved', async () => {
     await launchApp();
-    device.clipboard.text = TRACKED_URL;
+    device.clipboard.text = TRACKED_LINK;
     rejectWrites();
 
     await reopenApp();
 
-    expect(device.clipboard.text).toBe(TRACKED_URL);
+    expect(device.clipboard.text).toBe(TRACKED_LINK);
     expect(listToasts()).toEqual([
       expect.stringMatching(/^Couldn’t clean the link/),
     ]);
@@ -107,11 +107,11 @@ describe('a copied link', () => {
 describe('a refused paste', () => {
   beforeEach(() => {
     device.clipboard.isPasteAllowed = false;
-    return launchWithClipboard(TRACKED_URL);
+    return launchWithClipboard(TRACKED_LINK);
   });
 
   test('skips the clean silently', () => {
-    expect(device.clipboard.text).toBe(TRACKED_URL);
+    expect(device.clipboard.text).toBe(TRACKED_LINK);
     expect(listToasts()).toEqual([]);
     expect(listRowValues()).toEqual([]);
   });
@@ -127,19 +127,19 @@ describe('a refused paste', () => {
 
     await reopenApp();
 
-    expect(device.clipboard.text).toBe(CLEAN_URL);
+    expect(device.clipboard.text).toBe(CLEAN_LINK);
   });
 });
 
 describe('a share', () => {
   test('is confirmed with a toast', async () => {
-    await launchWithShare(TRACKED_URL);
+    await launchWithShare(TRACKED_LINK);
 
     expect(listToasts()).toEqual(['Clean link copied']);
   });
 
   test('is listed as shared after going back', async () => {
-    await launchWithShare(TRACKED_URL);
+    await launchWithShare(TRACKED_LINK);
 
     await pressButton('Back');
 
@@ -147,10 +147,10 @@ describe('a share', () => {
   });
 
   test('with a title counts as its link', async () => {
-    await launchWithShare(`Linen shirt, blue ${TRACKED_URL}`);
+    await launchWithShare(`Linen shirt, blue ${TRACKED_LINK}`);
 
-    expect(screen.getByText(CLEAN_URL)).toBeOnTheScreen();
-    expect(device.clipboard.text).toBe(CLEAN_URL);
+    expect(screen.getByText(CLEAN_LINK)).toBeOnTheScreen();
+    expect(device.clipboard.text).toBe(CLEAN_LINK);
   });
 
   test.each([
@@ -165,20 +165,20 @@ describe('a share', () => {
   });
 
   test('with nothing to remove is copied and shown without a record', async () => {
-    await launchWithShare(CLEAN_URL);
+    await launchWithShare(CLEAN_LINK);
 
     expect(getHeading('Already clean')).toBeOnTheScreen();
-    expect(device.clipboard.text).toBe(CLEAN_URL);
+    expect(device.clipboard.text).toBe(CLEAN_LINK);
     expect(countStoredRows('cleaned_links')).toBe(0);
   });
 
   test('older than a minute is shown but not copied', async () => {
-    device.shareInbox.addShare(TRACKED_URL);
+    device.shareInbox.addShare(TRACKED_LINK);
     device.clock.advance(61_000);
 
     await launchWithClipboard('newer text');
 
-    expect(screen.getByText(CLEAN_URL)).toBeOnTheScreen();
+    expect(screen.getByText(CLEAN_LINK)).toBeOnTheScreen();
     expect(device.clipboard.text).toBe('newer text');
     expect(listToasts()).toEqual([
       'You shared this link earlier, so it wasn’t copied.',
@@ -199,7 +199,7 @@ describe('a share', () => {
   });
 
   test('replaces an open Link detail, so one Back returns to the list', async () => {
-    await launchWithShare(TRACKED_URL);
+    await launchWithShare(TRACKED_LINK);
 
     await shareToRunningApp('https://news.example/p?gclid=Z9');
     expect(screen.getByText('https://news.example/p')).toBeOnTheScreen();
@@ -209,8 +209,8 @@ describe('a share', () => {
   });
 
   test('returns to an earlier Link detail instead of stacking another', async () => {
-    await launchWithShare(TRACKED_URL);
-    await shareToRunningApp(CLEAN_URL);
+    await launchWithShare(TRACKED_LINK);
+    await shareToRunningApp(CLEAN_LINK);
     await shareToRunningApp('https://news.example/p?gclid=Z9');
 
     await pressButton('Back');
@@ -222,8 +222,8 @@ describe('a share', () => {
     await launchApp();
     await pressButton('Settings');
 
-    await shareToRunningApp(TRACKED_URL);
-    expect(screen.getByText(CLEAN_URL)).toBeOnTheScreen();
+    await shareToRunningApp(TRACKED_LINK);
+    expect(screen.getByText(CLEAN_LINK)).toBeOnTheScreen();
 
     await pressButton('Back');
     expect(getHeading('Settings')).toBeOnTheScreen();

@@ -19,19 +19,27 @@ import {
 } from './support/queries';
 import {
   BOOKING_TEXT,
-  CLEAN_URL,
+  CLEAN_LINK,
   CODE,
   HOUR_MS,
   LINK_TITLE,
   MINUTE_MS,
   PHONE,
   SAVE_FAILED_MESSAGE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import { advanceTimers } from './support/timers';
 import { pressButton, pressElement, pressRow } from './support/userActions';
 
 describe('pressing a row', () => {
+  test('copies a tracking number without the groups that it shows', async () => {
+    await launchWithScreenshots('USPS 9400 1112 0108 0805 4830 16');
+
+    await pressRow('9400 1112 0108 0805 4830 16');
+
+    expect(device.clipboard.text).toBe('9400111201080805483016');
+  });
+
   test('copies its value, with haptic feedback and a toast', async () => {
     await launchWithScreenshots(BOOKING_TEXT);
 
@@ -43,11 +51,11 @@ describe('pressing a row', () => {
   });
 
   test('copies the whole clean URL of a link in a screenshot', async () => {
-    await launchWithScreenshots(`Order again at ${TRACKED_URL}`);
+    await launchWithScreenshots(`Order again at ${TRACKED_LINK}`);
 
     await pressRow(LINK_TITLE);
 
-    expect(device.clipboard.text).toBe(CLEAN_URL);
+    expect(device.clipboard.text).toBe(CLEAN_LINK);
   });
 
   test('announces its toast to screen readers', async () => {
@@ -79,7 +87,7 @@ describe('the quick action', () => {
 
   test.each([
     ['Call', `Call ${PHONE}`, 'tel:+15550102288'],
-    ['Open', `Order again at ${TRACKED_URL}`, CLEAN_URL],
+    ['Open', `Order again at ${TRACKED_LINK}`, CLEAN_LINK],
     ['Email', 'Write to help+eu@shop.example', 'mailto:help%2Beu@shop.example'],
     ['Map', 'Meet at 221 Baker Street', `${mapsPrefix}221%20Baker%20Street`],
   ])(
@@ -108,11 +116,11 @@ describe('the quick action', () => {
   });
 
   test('opens a cleaned link', async () => {
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
 
     await pressButton(`Open ${LINK_TITLE}`);
 
-    expect(device.externalActions.openUrl).toHaveBeenCalledWith(CLEAN_URL);
+    expect(device.externalActions.openUrl).toHaveBeenCalledWith(CLEAN_LINK);
   });
 
   test('copies a phone number on a device that cannot call', async () => {
@@ -187,7 +195,7 @@ describe("a row's source", () => {
   });
 
   test('opens Link detail from the badge, without copying', async () => {
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
     device.clipboard.writeText.mockClear();
 
     await pressElement(screen.getByText(/^2 removed/));

@@ -15,10 +15,10 @@ import {
   queryButton,
 } from './support/queries';
 import {
-  CLEAN_URL,
+  CLEAN_LINK,
   createUrlWithTrackers,
   LINK_TITLE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import { pressButton } from './support/userActions';
 
@@ -40,7 +40,7 @@ function listRemovals(): string[] {
 
 describe('a cleaned link', () => {
   beforeEach(async () => {
-    await launchWithShare(TRACKED_URL);
+    await launchWithShare(TRACKED_LINK);
     device.clipboard.text = '';
   });
 
@@ -49,12 +49,12 @@ describe('a cleaned link', () => {
   });
 
   test('strikes through the removed parameters in the original', () => {
-    expect(screen.getByText(TRACKED_URL)).toBeOnTheScreen();
+    expect(screen.getByText(TRACKED_LINK)).toBeOnTheScreen();
     expect(listStruckTexts().join('')).toBe('&utm_source=news&fbclid=abc');
   });
 
   test('lists each removed parameter with its family', () => {
-    const [first, second] = cleanUrl(TRACKED_URL).removals;
+    const [first, second] = cleanUrl(TRACKED_LINK).removals;
 
     expect(listRemovals()).toEqual([
       `utm_source${first.family}`,
@@ -69,20 +69,20 @@ describe('a cleaned link', () => {
   test('Copy clean copies the clean URL', async () => {
     await pressButton('Copy clean');
 
-    expect(device.clipboard.text).toBe(CLEAN_URL);
+    expect(device.clipboard.text).toBe(CLEAN_LINK);
     expect(listToasts()).toContain('Copied');
   });
 
   test('Open clean opens the clean URL', async () => {
     await pressButton('Open clean');
 
-    expect(device.externalActions.openUrl).toHaveBeenCalledWith(CLEAN_URL);
+    expect(device.externalActions.openUrl).toHaveBeenCalledWith(CLEAN_LINK);
   });
 
   test('Share clean shares the clean URL', async () => {
     await pressButton('Share clean');
 
-    expect(device.externalActions.shareText).toHaveBeenCalledWith(CLEAN_URL);
+    expect(device.externalActions.shareText).toHaveBeenCalledWith(CLEAN_LINK);
   });
 
   test('Share clean shows an error when the share sheet fails', async () => {
@@ -100,7 +100,7 @@ describe('a cleaned link', () => {
     await pressButton('Copy original');
     await reopenApp();
 
-    expect(device.clipboard.text).toBe(TRACKED_URL);
+    expect(device.clipboard.text).toBe(TRACKED_LINK);
   });
 
   test('Pin moves the row to the Pinned section', async () => {
@@ -122,11 +122,11 @@ describe('a cleaned link', () => {
 test('warns that a link from a mail security wrapper skips its check', async () => {
   await launchWithShare(
     `https://eur01.safelinks.protection.outlook.com/?url=${encodeURIComponent(
-      CLEAN_URL,
+      CLEAN_LINK,
     )}&data=05`,
   );
 
-  expect(screen.getByText(CLEAN_URL)).toBeOnTheScreen();
+  expect(screen.getByText(CLEAN_LINK)).toBeOnTheScreen();
   expect(screen.getByText(SKIPPED_CHECK_WARNING)).toHaveTextContent(
     /Outlook Safe Links/,
   );
@@ -153,10 +153,10 @@ test('shows a long URL in full only on request', async () => {
 });
 
 test('an already clean link can be shared but not pinned or deleted', async () => {
-  await launchWithShare(CLEAN_URL);
+  await launchWithShare(CLEAN_LINK);
 
   await pressButton('Share clean');
 
-  expect(device.externalActions.shareText).toHaveBeenCalledWith(CLEAN_URL);
+  expect(device.externalActions.shareText).toHaveBeenCalledWith(CLEAN_LINK);
   expect(queryButton(/^(Pin|Delete)/)).toBeNull();
 });

@@ -9,7 +9,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import './support/consoleGuard';
-import { CLEAN_URL, TRACKED_URL } from './support/samples';
+import { CLEAN_LINK, TRACKED_LINK } from './support/samples';
 import './support/timers';
 
 let registeredName;
@@ -31,15 +31,15 @@ test('index.js registers the name that the native projects launch', () => {
 });
 
 test('the phone app cleans a link that is shared while it is closed', async () => {
-  shareToApp(TRACKED_URL);
+  shareToApp(TRACKED_LINK);
 
   await render(<PhoneApp />);
 
   expect(
     await screen.findByRole('heading', { name: '2 trackers removed' }),
   ).toBeOnTheScreen();
-  expect(screen.getByText(CLEAN_URL)).toBeOnTheScreen();
-  expect(device.clip).toEqual({ text: CLEAN_URL });
+  expect(screen.getByText(CLEAN_LINK)).toBeOnTheScreen();
+  expect(device.clip).toEqual({ text: CLEAN_LINK });
   expect(device.pendingShares).toEqual([]);
 });
 
@@ -47,10 +47,10 @@ test('the phone app cleans a link that is copied while it is in the background',
   await render(<PhoneApp />);
   await screen.findByText('Nothing lifted yet');
   await act(async () => moveToBackground());
-  device.clip = { text: TRACKED_URL };
+  device.clip = { text: TRACKED_LINK };
 
   await act(async () => moveToForeground());
 
   expect(await screen.findByText(/^Removed 2/)).toBeOnTheScreen();
-  expect(device.clip).toEqual({ text: CLEAN_URL });
+  expect(device.clip).toEqual({ text: CLEAN_LINK });
 });

@@ -27,7 +27,7 @@ import {
   LINK_TITLE,
   PHONE,
   SAVE_FAILED_MESSAGE,
-  TRACKED_URL,
+  TRACKED_LINK,
 } from './support/samples';
 import {
   enterSearch,
@@ -165,7 +165,7 @@ describe('the paste prompt row', () => {
 describe('clearing the history', () => {
   beforeEach(async () => {
     takeScreenshots(BOOKING_TEXT, 'Note 1');
-    await launchWithClipboard(TRACKED_URL);
+    await launchWithClipboard(TRACKED_LINK);
     await pressButton(`Pin ${PHONE}`);
     await pressButton('Settings');
   });
@@ -217,11 +217,21 @@ describe('the tracker family list', () => {
     await pressButton(/Tracker families covered/);
   });
 
-  test('starts with the families that apply on every site', () => {
-    const firstFamily = listTrackerFamilies().find(family => family.isGlobal);
-
+  test('starts with the best-known family that applies on every site', () => {
     expect(getHeading('On every site')).toBeOnTheScreen();
-    expect(listFamilyNames()[0]).toBe(firstFamily.name);
+    expect(listFamilyNames()[0]).toBe('Campaign tags');
+  });
+
+  test('shows all the parameters of a long family on request', async () => {
+    const { keys } = listTrackerFamilies().find(
+      ({ name }) => name === 'Google Ads',
+    );
+    const lastKey = new RegExp(` ${keys.at(-1)}$`);
+    expect(screen.queryByText(lastKey)).toBeNull();
+
+    await pressButton(/^Google Ads/);
+
+    expect(screen.getByText(lastKey)).toBeOnTheScreen();
   });
 
   test('finds a family by a parameter, in any case', async () => {

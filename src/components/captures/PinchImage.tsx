@@ -9,6 +9,9 @@ import type { Size } from '../../types/geometry';
 /** The space between the fitted image and its frame. */
 export const IMAGE_MARGIN = spacing.md;
 
+/** A narrower screenshot cannot be read, so a tall one starts cropped at this width. */
+const MIN_START_WIDTH = 200;
+
 /** Android downsamples unless told not to, but it cannot draw a much larger bitmap than this. */
 const MAX_FULL_SIZE_PIXELS = 16_000_000;
 
@@ -19,7 +22,7 @@ interface PinchImageProps {
 }
 
 /**
- * Shows all of an image in `frame`, with pinch to zoom. Images are decoded at
+ * Shows an image in `frame`, with pinch to zoom. Images are decoded at
  * their layout size, so it is laid out at full size and scaled down.
  */
 export const PinchImage = ({ uri, pixelSize, frame }: PinchImageProps) => {
@@ -27,16 +30,24 @@ export const PinchImage = ({ uri, pixelSize, frame }: PinchImageProps) => {
     width: pixelSize.width / PixelRatio.get(),
     height: pixelSize.height / PixelRatio.get(),
   };
-  const fitScale = Math.min(
+  const startScale = Math.min(
     (frame.width - 2 * IMAGE_MARGIN) / size.width,
-    (frame.height - 2 * IMAGE_MARGIN) / size.height,
+    Math.max(
+      (frame.height - 2 * IMAGE_MARGIN) / size.height,
+      MIN_START_WIDTH / size.width,
+    ),
   );
-  const { gesture, zoomStyle } = useZoomGesture(size, frame, fitScale);
+  const { gesture, isZoomed, zoomStyle } = useZoomGesture(
+    size,
+    frame,
+    startScale,
+    IMAGE_MARGIN,
+  );
   const isOversized = pixelSize.width * pixelSize.height > MAX_FULL_SIZE_PIXELS;
   const outline = {
     borderColor: usePalette().border,
-    borderWidth: 1 / fitScale,
-    borderRadius: radii.md / fitScale,
+    borderWidth: 1 / startScale,
+    borderRadius: radii.md / startScale,
   };
   const position = {
     left: (frame.width - size.width) / 2,
@@ -44,7 +55,10 @@ export const PinchImage = ({ uri, pixelSize, frame }: PinchImageProps) => {
   };
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector
+      gesture={gesture}
+      touchAction={isZoomed ? 'none' : 'pan-y'}
+    >
       <View style={frame}>
         <Animated.View
           testID="zoomed-image"

@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IMAGE_MARGIN, PinchImage } from './PinchImage';
 
-const COLLAPSED_HEIGHT = 312;
+const COLLAPSED_HEIGHT = 272;
 
 /** The screenshot, in a short frame that expands to the image's full height. */
 export const ScreenshotViewer = ({ assetId }: { assetId: string }) => {

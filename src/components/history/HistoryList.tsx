@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { usePalette } from '../../context/AppearanceProvider';
 import { useCurrentTimeMs } from '../../context/CurrentTimeProvider';
+import { useArrivalListener } from '../../hooks/useArrivalListener';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useScreenshotActions } from '../../hooks/useScreenshotActions';
 import type { HistoryRecord } from '../../types/history';
@@ -54,6 +55,13 @@ export const HistoryList = <Row extends HistoryRecord>({
   const palette = usePalette();
   const { importNow } = useScreenshotActions();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [arrivalCount, setArrivalCount] = useState(0);
+
+  // Neither a filter nor the scroll position may hide what opening the app added.
+  useArrivalListener(() => {
+    onResetFilter();
+    setArrivalCount(count => count + 1);
+  });
 
   const page = query.status === 'ready' ? query.data : null;
   const isHistoryEmpty = page?.rows.length === 0 && !page.isFiltered;
@@ -89,7 +97,7 @@ export const HistoryList = <Row extends HistoryRecord>({
       {!isHistoryEmpty && filterControls}
       <SectionedList
         rows={rows}
-        filterKey={filterKey}
+        scrollResetKey={`${arrivalCount}:${filterKey}`}
         renderHeader={record => <HistorySectionTitle record={record} />}
         renderItem={renderRow}
         ListHeaderComponent={

@@ -1,30 +1,72 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { TrackerFamily } from '../../links/listTrackerFamilies';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Card, type GroupPosition } from '../ui/Card';
+import { TouchTarget } from '../ui/TouchTarget';
+
+const COLLAPSED_KEY_COUNT = 6;
 
 interface TrackerFamilyRowProps extends GroupPosition {
   family: TrackerFamily;
+  /** Search results show every key, since any of them may be the match. */
+  showsAllKeys: boolean;
 }
 
 export const TrackerFamilyRow = ({
-  family,
+  family: { name, keys, hosts, isGlobal },
+  showsAllKeys,
   ...position
-}: TrackerFamilyRowProps) => (
-  <Card testID="family-row" accessible style={styles.row} {...position}>
-    <AppText variant="rowTitle">{family.name}</AppText>
-    <AppText variant="codeCaption" color="secondaryText">
-      {family.keys.join('  ')}
-    </AppText>
-    {family.hosts.length > 0 && (
-      <AppText variant="caption" color="mutedText">
-        {family.isGlobal && 'Some only on '}
-        {family.hosts.join(', ')}
+}: TrackerFamilyRowProps) => {
+  // The list recycles this component, so the expansion is tied to the name.
+  const [expandedName, setExpandedName] = useState<string | null>(null);
+  const isExpandable = !showsAllKeys && keys.length > COLLAPSED_KEY_COUNT;
+  const isCollapsed = isExpandable && expandedName !== name;
+  const shownKeys = isCollapsed ? keys.slice(0, COLLAPSED_KEY_COUNT) : keys;
+
+  const content = (
+    <>
+      <AppText variant="rowTitle">{name}</AppText>
+      {hosts.length > 0 && (
+        <AppText
+          variant="caption"
+          color="mutedText"
+          numberOfLines={isCollapsed ? 1 : undefined}
+        >
+          {isGlobal && 'Some only on '}
+          {hosts.join(', ')}
+        </AppText>
+      )}
+      <AppText variant="codeCaption" color="secondaryText">
+        {shownKeys.join('  ')}
+        {isCollapsed && (
+          <AppText variant="captionStrong" color="primary">
+            {`   +${keys.length - shownKeys.length}\u00a0more`}
+          </AppText>
+        )}
       </AppText>
-    )}
-  </Card>
-);
+    </>
+  );
+
+  return (
+    <Card testID="family-row" {...position}>
+      {isExpandable ? (
+        <TouchTarget
+          aria-expanded={!isCollapsed}
+          onPress={() => setExpandedName(isCollapsed ? name : null)}
+          style={styles.row}
+        >
+          {content}
+        </TouchTarget>
+      ) : (
+        <View accessible style={styles.row}>
+          {content}
+        </View>
+      )}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
@@ -21,7 +22,7 @@ type ListProps<Item> = Pick<
 interface SectionedListProps<Item> extends ListProps<Item> {
   rows: SectionRow<Item>[];
   /** The list scrolls to the top when this changes. */
-  filterKey: string;
+  scrollResetKey: string;
   renderHeader: (firstItem: Item) => ReactElement;
   renderItem: (item: Item, position: GroupPosition) => ReactElement;
 }
@@ -31,16 +32,17 @@ const UNANCHORED = { disabled: true };
 
 export const SectionedList = <Item,>({
   rows,
-  filterKey,
+  scrollResetKey,
   renderHeader,
   renderItem,
   ...listProps
 }: SectionedListProps<Item>) => {
   const list = useRef<FlashListRef<SectionRow<Item>>>(null);
+  useScrollToTop(list);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
+  }, [scrollResetKey]);
 
   return (
     <FlashList

@@ -1,5 +1,5 @@
+import { compactDatabase } from '../../repositories/compactionRepository';
 import {
-  compactDatabase,
   deleteUnpinnedRecords,
   purgeAllMarkedRecords,
 } from '../../repositories/historyRepository';

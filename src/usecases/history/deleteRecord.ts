@@ -2,7 +2,7 @@ import {
   purgeMarkedRecord,
   writeDeletionMark,
 } from '../../repositories/historyRepository';
-import { countPinnedItems } from '../../repositories/itemRepository';
+import { countPinnedItemsOfMarkedCaptures } from '../../repositories/itemRepository';
 import type { RecordKey } from '../../types/history';
 import { toTimestamp } from '../../utils/toTimestamp';
 import type { Dependencies } from '../createDependencies';
@@ -12,7 +12,7 @@ import { writeHistory } from '../writeHistory';
 export interface Deletion {
   /** The number of records that Undo now restores, this one included. */
   pendingCount: number;
-  /** The number of pinned items that go with a deleted capture. */
+  /** The number of pinned items that go with the deleted captures. */
   pinnedItemCount: number;
 }
 
@@ -27,7 +27,7 @@ export async function deleteRecord(
     dependencies,
     async transaction => {
       await writeDeletionMark(transaction, { type, id }, deletedAt);
-      return type === 'capture' ? countPinnedItems(transaction, id) : 0;
+      return countPinnedItemsOfMarkedCaptures(transaction);
     },
   );
 

@@ -8,6 +8,7 @@ import {
 import { upsertLink } from '../../repositories/linkRepository';
 import { logError } from '../../utils/logError';
 import { toTimestamp } from '../../utils/toTimestamp';
+import { announceArrival } from '../announceArrival';
 import type { Dependencies } from '../createDependencies';
 import type { BackgroundWatch } from '../watchBackground';
 import { writeHistory } from '../writeHistory';
@@ -53,6 +54,7 @@ async function cleanCopiedLink(
     return null;
   }
   clipboard.writeText(cleaned);
+  announceArrival(dependencies);
   return { type: 'clipboardCleaned', original, removedParams };
 }
 

@@ -4,6 +4,7 @@ import {
 } from '../../repositories/importRepository';
 import { requeueFailedCaptures } from '../../repositories/recognitionRepository';
 import { toTimestamp } from '../../utils/toTimestamp';
+import { announceArrival } from '../announceArrival';
 import type { Dependencies } from '../createDependencies';
 import { writeHistory } from '../writeHistory';
 import { canReadPhotos, refreshPhotoAccess } from './refreshPhotoAccess';
@@ -58,4 +59,7 @@ export async function importScreenshots(
     }
   });
   importStore.setState({ hasBacklog: newAssets.length > IMPORT_BATCH_SIZE });
+  if (trigger === 'foreground' && newAssets.length > 0) {
+    announceArrival(dependencies);
+  }
 }

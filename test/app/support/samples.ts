@@ -1,12 +1,13 @@
-export const TRACKED_URL =
-  'https://shop.example/item?id=7&utm_source=news&fbclid=abc';
-export const CLEAN_URL = 'https://shop.example/item?id=7';
-/** What a Lifted row shows for `CLEAN_URL`. */
-export const LINK_TITLE = 'shop.example/item?id=7';
+export {
+  BOOKING_TEXT,
+  CLEAN_LINK,
+  CODE,
+  PHONE,
+  TRACKED_LINK,
+} from '../../usecases/samples';
 
-export const CODE = 'K7QX2M';
-export const PHONE = '+1 555 010 2288';
-export const BOOKING_TEXT = `Booking ref ${CODE}, call ${PHONE}`;
+/** What a Lifted row shows for `CLEAN_LINK`. */
+export const LINK_TITLE = 'shop.example/item?id=7';
 
 export const SAVE_FAILED_MESSAGE =
   'Couldn’t save that. Free up some storage and try again.';

@@ -31,14 +31,13 @@ test('reads a copied image as no link', async () => {
   expect(await clipboard.readText()).toBe('');
 });
 
-test('resolves to null when the native read fails', async () => {
+test('rejects when the native read fails', async () => {
   device.clip = { text: LINK };
-  jest.spyOn(console, 'warn').mockImplementation();
   jest
     .spyOn(NativeModules.RNCClipboard, 'getString')
     .mockRejectedValue(new Error('Clipboard service died'));
 
-  expect(await clipboard.readText()).toBeNull();
+  await expect(clipboard.readText()).rejects.toThrow('Clipboard service died');
 });
 
 test('writes text', () => {
