@@ -31,6 +31,21 @@ test.describe('a Lifted row', () => {
     await expect(preview.clipboard).toHaveValue(clipboardText);
   });
 
+  test('is not copied by a swipe under reduced motion', async ({
+    page,
+    preview,
+  }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await preview.reload();
+    const clipboardText = await preview.clipboard.inputValue();
+
+    await dragLeft(getCodeRow(preview.screen), 170);
+    await page.mouse.up();
+
+    await expect(getCodeRow(preview.screen)).toBeHidden();
+    await expect(preview.clipboard).toHaveValue(clipboardText);
+  });
+
   test('is usable again after Undo', async ({ page, preview }) => {
     await dragLeft(getCodeRow(preview.screen), 170);
     await page.mouse.up();

@@ -19,11 +19,16 @@ const TIMING = { duration: MOTION_DURATION_MS };
 
 /**
  * A left swipe that slides a row out and then calls `onSwipe`. ReanimatedSwipeable
- * does not report a cancelled drag, which `isDragging` depends on.
+ * does not report a cancelled drag, which `isSliding` depends on.
  */
 export function useSwipeGesture(testID: string, onSwipe: () => void) {
   const offsetX = useSharedValue(0);
-  const [isDragging, setIsDragging] = useState(false);
+  const [isSliding, setIsSliding] = useState(false);
+
+  // A timer outlasts the release even when reduced motion skips the animation.
+  function finishSliding(): void {
+    setTimeout(() => setIsSliding(false), MOTION_DURATION_MS);
+  }
 
   const gesture = usePanGesture({
     testID,
@@ -31,7 +36,7 @@ export function useSwipeGesture(testID: string, onSwipe: () => void) {
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {
       'worklet';
-      scheduleOnRN(setIsDragging, true);
+      scheduleOnRN(setIsSliding, true);
     },
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -39,14 +44,12 @@ export function useSwipeGesture(testID: string, onSwipe: () => void) {
     },
     onDeactivate: ({ canceled, translationX, velocityX }) => {
       'worklet';
-      scheduleOnRN(setIsDragging, false);
+      scheduleOnRN(finishSliding);
       const projectedX = translationX + velocityX * PROJECTION_SECONDS;
-      if (canceled || projectedX > -COMMIT_DISTANCE) {
-        offsetX.value = withTiming(0, TIMING);
-        return;
-      }
-      offsetX.value = withTiming(-MAX_CONTENT_WIDTH, TIMING, isFinished => {
-        if (isFinished) {
+      const isCommitted = !canceled && projectedX <= -COMMIT_DISTANCE;
+      const targetX = isCommitted ? -MAX_CONTENT_WIDTH : 0;
+      offsetX.value = withTiming(targetX, TIMING, isFinished => {
+        if (isFinished && isCommitted) {
           scheduleOnRN(onSwipe);
         }
       });
@@ -66,5 +69,5 @@ export function useSwipeGesture(testID: string, onSwipe: () => void) {
     offsetX.value = 0;
   }, [offsetX]);
 
-  return { gesture, isDragging, rowStyle, backgroundStyle, resetSwipe };
+  return { gesture, isSliding, rowStyle, backgroundStyle, resetSwipe };
 }

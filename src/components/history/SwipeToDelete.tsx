@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useThemedStyles } from '../../context/AppearanceProvider';
+import { PressLockContext } from '../../context/PressLockContext';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useSwipeGesture } from '../../hooks/useSwipeGesture';
 import { spacing } from '../../theme/metrics';
@@ -34,7 +35,7 @@ export const SwipeToDelete = ({ record, children }: SwipeToDeleteProps) => {
     }
   }
 
-  const { gesture, isDragging, rowStyle, backgroundStyle, resetSwipe } =
+  const { gesture, isSliding, rowStyle, backgroundStyle, resetSwipe } =
     useSwipeGesture(`swipe-${record.id}`, handleDelete);
 
   // The list recycles a swiped row for another record.
@@ -49,13 +50,13 @@ export const SwipeToDelete = ({ record, children }: SwipeToDeleteProps) => {
             Delete
           </AppText>
         </Animated.View>
-        <Animated.View style={rowStyle}>
-          <View style={[styles.row, isDragging && styles.inert]}>
+        <Animated.View style={[styles.row, rowStyle]}>
+          <PressLockContext value={isSliding}>
             {children({
               accessibilityActions: ACCESSIBILITY_ACTIONS,
               onAccessibilityAction: handleDelete,
             })}
-          </View>
+          </PressLockContext>
         </Animated.View>
       </View>
     </GestureDetector>
@@ -65,7 +66,6 @@ export const SwipeToDelete = ({ record, children }: SwipeToDeleteProps) => {
 const createStyles = (palette: ColorPalette) =>
   StyleSheet.create({
     row: { backgroundColor: palette.card },
-    inert: { pointerEvents: 'none' },
     background: {
       ...StyleSheet.absoluteFill,
       flexDirection: 'row',

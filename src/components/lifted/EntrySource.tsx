@@ -1,8 +1,9 @@
-import { Pressable } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import type { LiftedEntry } from '../../types/history';
 import { Thumbnail } from '../captures/Thumbnail';
 import { Badge } from '../ui/Badge';
+import { TouchTarget } from '../ui/TouchTarget';
 
 interface EntrySourceProps {
   entry: LiftedEntry;
@@ -14,17 +15,21 @@ interface EntrySourceProps {
  * row's kind button, which is the full-size target that screen readers use.
  */
 export const EntrySource = ({ entry, onPress }: EntrySourceProps) => (
-  <Pressable
+  <TouchTarget
+    role="none"
     testID="entry-source"
     accessible={false}
     tabIndex={-1}
     hitSlop={spacing.sm}
     onPress={onPress}
+    style={styles.source}
   >
     {entry.type === 'link' ? (
       <Badge label={`${entry.removalCount} removed ›`} color="success" />
     ) : (
       <Thumbnail assetId={entry.assetId} size="small" />
     )}
-  </Pressable>
+  </TouchTarget>
 );
+
+const styles = StyleSheet.create({ source: { minWidth: 0, minHeight: 0 } });

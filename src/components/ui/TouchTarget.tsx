@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -5,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { PressLockContext } from '../../context/PressLockContext';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 
 export interface TouchTargetProps extends Omit<PressableProps, 'style'> {
@@ -12,13 +14,17 @@ export interface TouchTargetProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a button role, the minimum size and a pressed state. */
-export const TouchTarget = ({ style, ...pressableProps }: TouchTargetProps) => (
-  <Pressable
-    role="button"
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    {...pressableProps}
-  />
-);
+export const TouchTarget = ({ style, ...pressableProps }: TouchTargetProps) => {
+  const isLocked = useContext(PressLockContext);
+  return (
+    <Pressable
+      role="button"
+      disabled={isLocked}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   target: {
