@@ -18,6 +18,9 @@ async function listSeriousViolations(page: Page) {
     );
 }
 
+// Contrast cannot be judged in the middle of a fade.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
   test(`${scenarioName}: each state is accessible in both themes`, async ({
     page,

@@ -32,6 +32,7 @@ async function searchFor(preview: PreviewPage, text: string) {
 
 const visitMainScreens: Scenario = async (preview, visit) => {
   await getButton(preview, 'Pin K7QX2M').click();
+  await expect(getButton(preview, 'Unpin K7QX2M')).toBeVisible();
   await waitForToastsToClose(preview);
   await visit('lifted');
 

@@ -25,7 +25,7 @@ export const TrackerFamiliesScreen = () => {
     <StackLayout title="Tracker families" isScrollable={false}>
       <View style={styles.search}>
         <SearchField
-          placeholder="Search by name, site or parameter"
+          placeholder="Search trackers and sites"
           value={searchText}
           onChangeText={setSearchText}
         />

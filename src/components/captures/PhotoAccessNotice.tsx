@@ -14,7 +14,7 @@ const NOTICES = {
   },
   limited: {
     title: 'Only selected photos are visible',
-    message: 'Select new screenshots to read them.',
+    message: 'Add new screenshots yourself.',
   },
 };
 
