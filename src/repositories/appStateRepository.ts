@@ -50,11 +50,13 @@ export async function readClipboardHash(
   return row.last_clipboard_hash;
 }
 
+/** Most calls repeat the stored value, and then write nothing to disk. */
 export async function writeClipboardHash(
   executor: SqlExecutor,
   hash: string | null,
 ): Promise<void> {
-  await executor.execute('UPDATE app_state SET last_clipboard_hash = ?', [
-    hash,
-  ]);
+  await executor.execute(
+    'UPDATE app_state SET last_clipboard_hash = ? WHERE last_clipboard_hash IS NOT ?',
+    [hash, hash],
+  );
 }

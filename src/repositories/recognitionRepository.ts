@@ -24,15 +24,16 @@ export function listPendingCaptures(
   );
 }
 
-/** Makes the failed captures that have automatic attempts left pending again. */
+/** Makes the failed captures that have automatic attempts left pending again, and counts them. */
 export async function requeueFailedCaptures(
   executor: SqlExecutor,
-): Promise<void> {
-  await executor.execute(
+): Promise<number> {
+  const rows = await executor.execute(
     `UPDATE captures SET status = 'pending'
-     WHERE status = 'failed' AND fail_count < ?`,
+     WHERE status = 'failed' AND fail_count < ? RETURNING id`,
     [MAX_AUTOMATIC_ATTEMPTS],
   );
+  return rows.length;
 }
 
 /** Makes a failed capture pending, with at least one attempt left. */

@@ -1,12 +1,17 @@
 import type { SqlExecutor } from '../types/sql';
 import type { Dependencies } from './createDependencies';
 
+/** Makes the visible lists reload. */
+export function publishHistoryChange({ historyStore }: Dependencies): void {
+  historyStore.setState(({ revision }) => ({ revision: revision + 1 }));
+}
+
 /** Runs `work` in a transaction, then makes the visible lists reload. */
 export async function writeHistory<Result>(
-  { database, historyStore }: Dependencies,
+  dependencies: Dependencies,
   work: (transaction: SqlExecutor) => Promise<Result>,
 ): Promise<Result> {
-  const result = await database.runTransaction(work);
-  historyStore.setState(({ revision }) => ({ revision: revision + 1 }));
+  const result = await dependencies.database.runTransaction(work);
+  publishHistoryChange(dependencies);
   return result;
 }

@@ -14,13 +14,6 @@ import type { BackgroundWatch } from '../watchBackground';
 import { writeHistory } from '../writeHistory';
 import type { LinkOutcome } from './LinkOutcome';
 
-/** Once other content has been read, the link that the app left counts as new again. */
-async function clearClipboardHash({ database }: Dependencies): Promise<void> {
-  if ((await readClipboardHash(database)) !== null) {
-    await writeClipboardHash(database, null);
-  }
-}
-
 async function cleanCopiedLink(
   dependencies: Dependencies,
   original: string,
@@ -33,7 +26,7 @@ async function cleanCopiedLink(
 
   const { cleaned, removals, removedParams } = cleanUrl(original);
   if (removals.length === 0) {
-    await clearClipboardHash(dependencies);
+    await writeClipboardHash(database, null);
     return null;
   }
 
@@ -66,7 +59,7 @@ export async function cleanClipboard(
   dependencies: Dependencies,
   watch: BackgroundWatch,
 ): Promise<LinkOutcome | null> {
-  const { clipboard, settingsStore } = dependencies;
+  const { clipboard, database, settingsStore } = dependencies;
   if (!settingsStore.getState().autoClean || watch.hasEnteredBackground) {
     return null;
   }
@@ -83,6 +76,7 @@ export async function cleanClipboard(
   if (link.status === 'found') {
     return cleanCopiedLink(dependencies, link.url, watch);
   }
-  await clearClipboardHash(dependencies);
+  // Once other content has been read, the link that the app left counts as new again.
+  await writeClipboardHash(database, null);
   return link.status === 'tooLong' ? { type: 'tooLong' } : null;
 }

@@ -2,6 +2,7 @@ import { captureWarnings } from '../../../test/usecases/captureWarnings';
 import { createTexts } from '../../../test/usecases/samples';
 import {
   installApp,
+  launchApp,
   waitUntilIdle,
   type TestApp,
 } from '../../../test/usecases/TestApp';
@@ -311,3 +312,13 @@ it.each(['notAsked', 'denied', 'notGranted'] as const)(
     expect(photoLibrary.listScreenshotsSince).not.toHaveBeenCalled();
   },
 );
+
+it('does not reload the lists when an open finds nothing new', async () => {
+  const idleApp = await launchApp();
+  const { historyStore } = idleApp.dependencies;
+  const { revision } = historyStore.getState();
+
+  await idleApp.reopen();
+
+  expect(historyStore.getState().revision).toBe(revision);
+});

@@ -6,7 +6,7 @@ import { requeueFailedCaptures } from '../../repositories/recognitionRepository'
 import { toTimestamp } from '../../utils/toTimestamp';
 import { announceArrival } from '../announceArrival';
 import type { Dependencies } from '../createDependencies';
-import { writeHistory } from '../writeHistory';
+import { publishHistoryChange } from '../writeHistory';
 import { canReadPhotos, refreshPhotoAccess } from './refreshPhotoAccess';
 import {
   IMPORT_BATCH_SIZE,
@@ -22,14 +22,16 @@ export async function importScreenshots(
   dependencies: Dependencies,
   trigger: ImportTrigger,
 ): Promise<void> {
-  const { clock, importStore, settingsStore } = dependencies;
+  const { clock, database, importStore, settingsStore } = dependencies;
   const access = await refreshPhotoAccess(dependencies);
   if (!canReadPhotos(access)) {
     importStore.setState({ hasBacklog: false });
     return;
   }
   if (trigger === 'foreground') {
-    await writeHistory(dependencies, requeueFailedCaptures);
+    if ((await requeueFailedCaptures(database)) > 0) {
+      publishHistoryChange(dependencies);
+    }
     if (!settingsStore.getState().autoImport) {
       return;
     }
@@ -50,7 +52,7 @@ export async function importScreenshots(
 
   const { newAssets, nextCursor } = await scan;
   const importedAt = toTimestamp(clock.getTimeMs());
-  await writeHistory(dependencies, async transaction => {
+  await database.runTransaction(async transaction => {
     for (const asset of newAssets.slice(0, IMPORT_BATCH_SIZE)) {
       await insertPendingCapture(transaction, asset, importedAt);
     }
@@ -59,7 +61,10 @@ export async function importScreenshots(
     }
   });
   importStore.setState({ hasBacklog: newAssets.length > IMPORT_BATCH_SIZE });
-  if (trigger === 'foreground' && newAssets.length > 0) {
-    announceArrival(dependencies);
+  if (newAssets.length > 0) {
+    publishHistoryChange(dependencies);
+    if (trigger === 'foreground') {
+      announceArrival(dependencies);
+    }
   }
 }
