@@ -1,8 +1,7 @@
 import { useCallback, useState } from 'react';
+import { PAGE_SIZE } from '../repositories/pageSize';
 import type { SqlExecutor } from '../types/sql';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
-
-export const PAGE_SIZE = 40;
 
 export type PagedQuery<Row> = LiveQuery<{
   rows: Row[];

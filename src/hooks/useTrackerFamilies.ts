@@ -43,16 +43,15 @@ function matchesTerm(family: TrackerFamily, term: string): boolean {
 
 /** The families that match every term, with those that apply on every site first. */
 export function useTrackerFamilies(searchTerms: string[]): TrackerFamily[] {
-  const families = useMemo(listTrackerFamilies, []);
   return useMemo(
     () =>
-      families
+      listTrackerFamilies()
         .filter(family => searchTerms.every(term => matchesTerm(family, term)))
         .sort(
           (left, right) =>
             Number(right.isGlobal) - Number(left.isGlobal) ||
             getRank(left) - getRank(right),
         ),
-    [families, searchTerms],
+    [searchTerms],
   );
 }

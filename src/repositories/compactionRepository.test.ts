@@ -1,3 +1,4 @@
+import { createRandom } from '../../bench/createRandom';
 import { launchApp, type TestApp } from '../../test/usecases/TestApp';
 import { deleteRecord, purgeDeletions } from '../usecases/history/deleteRecord';
 
@@ -9,8 +10,7 @@ function readFileText() {
 
 /** Texts of uneven length make pages split, which leaves stale copies of rows. */
 async function storeMixedCaptures() {
-  let state = 4;
-  const nextInteger = limit => (state = (state * 48271) % 2147483647) % limit;
+  const { nextInteger } = createRandom(4);
   for (let batch = 0; batch < 10; batch += 1) {
     const texts = Array.from({ length: 30 }, (_, index) => {
       const padding = 'word '.repeat(nextInteger(120));

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StackLayout } from '../components/layout/StackLayout';
 import { Disclosure } from '../components/settings/Disclosure';
@@ -19,7 +18,7 @@ export const SettingsScreen = () => {
   const navigation = useNavigation();
   const { clipboard } = useDependencies();
   const clearHistory = useClearHistory();
-  const familyCount = useMemo(() => listTrackerFamilies().length, []);
+  const familyCount = listTrackerFamilies().length;
 
   return (
     <StackLayout title="Settings">

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { PAGE_SIZE } from '../../src/hooks/usePagedQuery';
+import { PAGE_SIZE } from '../../src/repositories/pageSize';
 import { storeLinks } from './support/database';
 import {
   device,

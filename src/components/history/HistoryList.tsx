@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
+import { useStore } from 'zustand';
 import { usePalette } from '../../context/AppearanceProvider';
 import { useCurrentTimeMs } from '../../context/CurrentTimeProvider';
+import { useDependencies } from '../../context/DependenciesContext';
 import { useArrivalListener } from '../../hooks/useArrivalListener';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useScreenshotActions } from '../../hooks/useScreenshotActions';
@@ -55,13 +57,13 @@ export const HistoryList = <Row extends HistoryRecord>({
   const palette = usePalette();
   const { importNow } = useScreenshotActions();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [arrivalCount, setArrivalCount] = useState(0);
+  const arrivalCount = useStore(
+    useDependencies().historyStore,
+    state => state.arrivalCount,
+  );
 
   // Neither a filter nor the scroll position may hide what opening the app added.
-  useArrivalListener(() => {
-    onResetFilter();
-    setArrivalCount(count => count + 1);
-  });
+  useArrivalListener(onResetFilter);
 
   const page = query.status === 'ready' ? query.data : null;
   const isHistoryEmpty = page?.rows.length === 0 && !page.isFiltered;

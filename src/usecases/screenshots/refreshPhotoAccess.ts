@@ -1,7 +1,7 @@
 import type { PhotoAccess } from '../../services/PhotoLibrary';
 import type { Dependencies } from '../createDependencies';
 
-export function canReadPhotos(access: PhotoAccess | null): boolean {
+export function canReadPhotos(access: PhotoAccess): boolean {
   return access === 'full' || access === 'limited';
 }
 
